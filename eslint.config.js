@@ -3,7 +3,16 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 // Each layer may import only the layers after it.
-const LAYERS = ['app', 'components', 'hooks', 'providers', 'services', 'storage', 'domain', 'constants'];
+const LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'providers',
+  'services',
+  'storage',
+  'domain',
+  'constants',
+];
 const TEST_FILES = ['**/*.test.ts', 'test/**'];
 
 const toSourcePath = (directory) => `./src/${directory}`;
@@ -43,7 +52,10 @@ module.exports = defineConfig([
   {
     files: ['src/{services,storage,domain}/**/*.ts'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo', 'expo-*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-native*', 'expo', 'expo-*'] },
+      ],
     },
   },
   {
