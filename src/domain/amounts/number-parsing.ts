@@ -13,7 +13,7 @@ const MAX_TEXT_LENGTH = 20;
 const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 const NEGATIVE_SIGN = /^[-\u2212\u2013]\s*/;
 const ALLOWED_CHARACTERS = /^[\d.,'\u2019 \u066b\u066c]+$/;
-const LONE_MARK_BEFORE_THREE_DIGITS = /^(0*[1-9]\d*)([.,])(\d{3})$/;
+const LONE_MARK_BEFORE_THREE_DIGITS = /^(0*[1-9]\d*)([.,\u066b])(\d{3})$/;
 // One separator throughout. Inner groups of two digits allow Indian grouping (1,00,000).
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(\D)(?:\d{2,3}\1)*\d{3}$/;
 

@@ -12,6 +12,17 @@ const UNITS_BY_SPELLING = new Map([
   ['ie', 'IU'],
   ['ui', 'IU'],
 ]);
+const UNIT_QUALIFIERS = ['RAE', 'NE', 'DFE', 'folic acid'];
+
+/** Returns the standard spelling of a lowercase suffix, or null if it is not a known unit. */
+function parseUnit(suffix: string): string | null {
+  const [spelling = '', ...qualifierWords] = suffix.replace(/\./g, '').split(/\s+/);
+  const baseUnit = UNITS_BY_SPELLING.get(spelling);
+  if (!baseUnit) return null;
+  if (qualifierWords.length === 0) return baseUnit;
+  const qualifier = UNIT_QUALIFIERS.find((item) => item.toLowerCase() === qualifierWords.join(' '));
+  return qualifier ? `${baseUnit} ${qualifier}` : null;
+}
 
 /** Removes fieldUnit from the end of input. Another known unit is rejected, never converted. */
 export function stripUnitSuffix(
@@ -23,15 +34,12 @@ export function stripUnitSuffix(
   const suffixIndex = text.search(/[a-z\u03bc]/);
   if (suffixIndex <= 0) return acceptValue(text);
 
-  const [spelling = '', ...qualifiers] = text.slice(suffixIndex).replace(/\./g, '').split(/\s+/);
-  const baseUnit = UNITS_BY_SPELLING.get(spelling);
-  if (!baseUnit) return acceptValue(text);
+  const typedUnit = parseUnit(text.slice(suffixIndex));
+  if (!typedUnit) return acceptValue(text);
 
   const qualifier = fieldUnit === nutrient.unit ? nutrient.unitQualifier : undefined;
   const qualifiedUnit = qualifier ? `${fieldUnit} ${qualifier}` : fieldUnit;
-  const typedUnit = [baseUnit, ...qualifiers].join(' ');
-  const isFieldUnit =
-    typedUnit === qualifiedUnit.split(' ')[0] || typedUnit === qualifiedUnit.toLowerCase();
+  const isFieldUnit = typedUnit === qualifiedUnit.split(' ')[0] || typedUnit === qualifiedUnit;
   return isFieldUnit
     ? acceptValue(text.slice(0, suffixIndex))
     : rejectValue(`This amount is in ${qualifiedUnit}, not ${typedUnit}`);
