@@ -12,7 +12,8 @@ const FORMAT_OPTIONS = {
   weekdayMonthDay: { weekday: 'long', month: 'short', day: 'numeric' },
   full: { year: 'numeric', month: 'long', day: 'numeric' },
   numeric: { year: 'numeric', month: '2-digit', day: '2-digit' },
-  time12Hour: { hour: 'numeric', minute: '2-digit', hour12: true },
+  // hour12: true formats 12:30 as "0:30 pm" in locales whose default clock is 24-hour.
+  time12Hour: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type FormatStyle = keyof typeof FORMAT_OPTIONS;

@@ -20,7 +20,7 @@ export function createTimeDraft(time: TimeOfDay, locale: LocaleSettings): TimeDr
   return { text: `${hour % 12 || 12}${time.slice(2)}`, period: hour < 12 ? 'AM' : 'PM' };
 }
 
-/** A typed AM or PM, an hour above 12 and a leading zero each take precedence over period. */
+/** A typed AM or PM takes precedence over period, as does an hour outside 1–12. */
 export function parseTimeDraft({ text, period }: TimeDraft): Validated<TimeOfDay> {
   const match = TIME_PATTERN.exec(normalizeNumericText(text));
   if (!match) return rejectValue('Enter a time such as 8:30');
@@ -35,7 +35,7 @@ export function parseTimeDraft({ text, period }: TimeDraft): Validated<TimeOfDay
   if ((typedPeriod === 'AM' && hour > 12) || (typedPeriod === 'PM' && hour === 0)) {
     return rejectValue(`With ${typedPeriod}, use an hour from 1 to 12`);
   }
-  const is24HourText = hour > 12 || hourText.startsWith('0');
+  const is24HourText = hour === 0 || hour > 12;
   const effectivePeriod = typedPeriod ?? (is24HourText ? null : period);
   if (effectivePeriod === null) return acceptValue(createTimeOfDay(hour, minute));
   return acceptValue(createTimeOfDay((hour % 12) + (effectivePeriod === 'PM' ? 12 : 0), minute));
