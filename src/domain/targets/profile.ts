@@ -1,5 +1,5 @@
 import { parseDateDraft, type DateDraft } from '../time/date-draft';
-import type { DayKey } from '../time/days';
+import { isValidDayKey, type DayKey } from '../time/days';
 import { acceptValue, rejectValue, type Validated } from '../validation';
 import { calculateAgeYears } from './age';
 
@@ -26,6 +26,7 @@ export const LIFE_STAGE_MIN_AGE_YEARS = 14;
 export const LIFE_STAGE_MAX_AGE_YEARS = 50;
 
 export function validateBirthDate(birthDate: DayKey, today: DayKey): Validated<DayKey> {
+  if (!isValidDayKey(birthDate)) return rejectValue('That date does not exist');
   if (birthDate > today) return rejectValue('That date is in the future');
   if (calculateAgeYears(birthDate, today) > MAX_AGE_YEARS) {
     return rejectValue(`That is an age over ${MAX_AGE_YEARS}. Check the year`);

@@ -1,6 +1,6 @@
 import type { Dose } from '../amounts/dose';
 import { NUTRIENTS, type Nutrient } from '../nutrients';
-import type { DayKey } from '../time/days';
+import { toDayKey, type DayKey } from '../time/days';
 import {
   getDriGroup,
   getDriRow,
@@ -26,6 +26,7 @@ export interface TargetSettings {
 
 export interface Target {
   nutrient: Nutrient;
+  dayKey: DayKey;
   amount: number;
   source: 'override' | Recommendation['basis'];
   group: DriGroup;
@@ -38,12 +39,14 @@ function createTarget(
   nutrient: Nutrient,
   group: DriGroup,
   overrides: readonly TargetOverride[],
+  dayKey: DayKey,
 ): Target {
   const row = getDriRow(nutrient.id, group);
   const recommendation = getRecommendation(row);
   const override = overrides.find(({ nutrientId }) => nutrientId === nutrient.id) ?? null;
   return {
     nutrient,
+    dayKey,
     amount: override?.amount ?? recommendation.amount,
     source: override ? 'override' : recommendation.basis,
     group,
@@ -58,15 +61,19 @@ export function calculateTarget(
   settings: TargetSettings,
   dayKey: DayKey,
 ): Target {
-  return createTarget(nutrient, getDriGroup(settings.demographics, dayKey), settings.overrides);
+  const group = getDriGroup(settings.demographics, dayKey);
+  return createTarget(nutrient, group, settings.overrides, dayKey);
 }
 
 export function calculateTargets(settings: TargetSettings, dayKey: DayKey): Target[] {
   const group = getDriGroup(settings.demographics, dayKey);
-  return NUTRIENTS.map((nutrient) => createTarget(nutrient, group, settings.overrides));
+  return NUTRIENTS.map((nutrient) => createTarget(nutrient, group, settings.overrides, dayKey));
 }
 
-/** Returns the DRI value at the time of the override if today's differs from it, else null. */
-export function findOutdatedDriAmount({ override, recommendation }: Target): number | null {
-  return override && override.driAmount !== recommendation.amount ? override.driAmount : null;
+/** Returns override.driAmount if the DRI value changed after the override was saved, else null. */
+export function findOutdatedDriAmount({ dayKey, override, recommendation }: Target): number | null {
+  if (!override || override.driAmount === recommendation.amount) return null;
+  // A dayKey before savedDay can differ because of a birthday that preceded the override.
+  const savedDay = toDayKey(new Date(override.updatedAt));
+  return dayKey < savedDay ? null : override.driAmount;
 }
