@@ -1,4 +1,7 @@
+import type { Dose } from '../amounts/dose';
+import type { IntakeEntry } from '../intake/entry';
 import type { LabelUnit, NutrientForm } from '../nutrients';
+import type { Supplement } from '../supplements/supplement';
 import type { DayKey } from '../time/days';
 import type { TimeOfDay } from '../time/time-of-day';
 
@@ -19,4 +22,47 @@ export interface Reminder {
   date: DayKey | null;
   enabled: boolean;
   notificationIds: string[];
+}
+
+export type ReminderTarget = Pick<Reminder, 'targetType' | 'targetId'>;
+export type ReminderSchedule = Pick<Reminder, 'kind' | 'weekdays' | 'time' | 'date'>;
+
+export interface ReminderInput extends ReminderTarget, ReminderSchedule {
+  /** Ignored for a supplement. */
+  dose: Dose | null;
+}
+
+export interface Snooze {
+  reminderId: string;
+  /** UTC timestamp in Date.toISOString() format. */
+  fireAt: string;
+}
+
+export const SNOOZE_MINUTES = 15;
+
+export function getReminderDose({ amount, typedAmount, typedUnit, form }: Reminder): Dose | null {
+  if (amount === null || typedAmount === null || typedUnit === null) return null;
+  return { amount, typedAmount, typedUnit, form };
+}
+
+export function isTargetDeleted(
+  { targetType, targetId }: ReminderTarget,
+  supplements: readonly Supplement[],
+): boolean {
+  return targetType === 'supplement' && !supplements.some(({ id }) => id === targetId);
+}
+
+/** An ingredient does not match a nutrient target: the reminder is for a separate dose. */
+export function matchesTarget(
+  entry: IntakeEntry,
+  { targetType, targetId }: ReminderTarget,
+): boolean {
+  return targetType === 'supplement'
+    ? entry.supplementId === targetId
+    : entry.supplementId === null && entry.nutrientId === targetId;
+}
+
+export function createSnooze(reminderId: string, snoozedAt: string): Snooze {
+  const fireAt = new Date(Date.parse(snoozedAt) + SNOOZE_MINUTES * 60_000).toISOString();
+  return { reminderId, fireAt };
 }
