@@ -1,0 +1,19 @@
+import type { Device } from '../ports/device';
+import { HealthStoreError, type HealthFailureReason } from '../ports/health-store';
+
+export type StoreOutcome<Value> =
+  { isSuccess: true; value: Value } | { isSuccess: false; reason: HealthFailureReason };
+
+/** Never rejects. An error other than HealthStoreError is unexpected, so it is also reported. */
+export async function callStore<Value>(
+  device: Device,
+  call: () => Promise<Value>,
+): Promise<StoreOutcome<Value>> {
+  try {
+    return { isSuccess: true, value: await call() };
+  } catch (error) {
+    if (error instanceof HealthStoreError) return { isSuccess: false, reason: error.reason };
+    device.reportError(error);
+    return { isSuccess: false, reason: 'unavailable' };
+  }
+}
