@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size, spacing } from '../tokens/primitives';
+import type { ColorRole } from '../tokens/semantic';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Caption, Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorRole;
+  leading?: ReactNode;
+  /** Wraps below the text when both do not fit on one line. */
+  trailing?: ReactNode;
+  /** Extra content under the subtitle. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  children,
+  testID,
+}: ListRowProps): ReactNode {
+  return (
+    <Row gap="md" style={styles.row} testID={testID}>
+      {leading}
+      <Row fill wrap>
+        <View style={styles.text}>
+          <Text variant="label" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle !== undefined && <Caption>{subtitle}</Caption>}
+          {children}
+        </View>
+        {trailing}
+      </Row>
+    </Row>
+  );
+}
+
+interface LinkRowProps extends Omit<ListRowProps, 'trailing'> {
+  onPress(): void;
+}
+
+/** A row that opens another screen or, with a titleColor, performs an action. */
+export function LinkRow({ onPress, testID, ...rowProps }: LinkRowProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} testID={testID}>
+      <ListRow {...rowProps} trailing={!rowProps.titleColor && <Icon name="next" size={20} />} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: size.largeControl, paddingVertical: spacing.md },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+});

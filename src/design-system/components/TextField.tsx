@@ -1,0 +1,115 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { useTheme } from '../theme/ThemeProvider';
+import { maxFontScales, textVariants } from '../tokens/components';
+import { radius, size, spacing } from '../tokens/primitives';
+import { Text } from './Text';
+
+const BORDER_WIDTH = 2;
+// Short fields have a fixed width, which holds their longest value up to this scale.
+const MAX_FONT_SCALE = 1.4;
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  accessibleName: string;
+  variant?: 'label' | 'title' | 'display';
+  suffix?: string;
+  isInvalid?: boolean;
+  onBlur?(): void;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  accessibleName,
+  variant = 'label',
+  suffix,
+  isInvalid,
+  onBlur,
+  style,
+  textAlign,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontFamily, fontSize } = textVariants[variant];
+  const validBorderColor = isFocused ? colors.action : colors.sunken;
+  return (
+    <View
+      style={[
+        styles.field,
+        {
+          backgroundColor: colors.sunken,
+          borderColor: isInvalid ? colors.danger : validBorderColor,
+        },
+        style,
+      ]}
+    >
+      <TextInput
+        aria-label={accessibleName}
+        aria-invalid={isInvalid}
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
+        placeholderTextColor={colors.secondaryText}
+        cursorColor={colors.action}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        style={[
+          styles.input,
+          suffix !== undefined && styles.inputBeforeSuffix,
+          // A placeholder is set in the regular weight, so that it does not look like a value.
+          {
+            fontFamily: inputProps.value ? fontFamily : textVariants.body.fontFamily,
+            fontSize,
+            textAlign,
+            color: colors.text,
+          },
+        ]}
+        {...inputProps}
+      />
+      {suffix !== undefined && (
+        <Text
+          variant={variant === 'label' ? 'body' : 'lead'}
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.suffix}
+        >
+          {suffix}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: BORDER_WIDTH,
+    borderRadius: radius.field,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    // The field's border is the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  inputBeforeSuffix: { paddingEnd: spacing.xs },
+  suffix: { maxWidth: '52%', paddingEnd: spacing.md, textAlign: 'right' },
+});
