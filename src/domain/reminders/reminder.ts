@@ -21,6 +21,7 @@ export interface Reminder {
   /** null unless kind is once. */
   date: DayKey | null;
   enabled: boolean;
+  /** The request identifiers as of the last save. Scheduling derives them and never reads this. */
   notificationIds: string[];
 }
 

@@ -5,7 +5,7 @@ import type {
 } from '@/domain/reminders/notification';
 import type { DayKey } from '@/domain/time/days';
 
-/** 'undetermined' means that the system prompt can be shown, as it can on Android after one refusal. */
+/** 'undetermined' means that the system prompt can be shown. Android allows two prompts. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface PresentedNotification {
@@ -34,7 +34,7 @@ export interface ResponseQueue {
   listResponses(): Promise<NotificationResponse[]>;
   acknowledgeResponse(queueId: string): Promise<void>;
   /**
-   * Calls listener whenever a response is queued, and at once if any is already queued.
+   * Calls listener whenever a response is queued, and at once if any may already be queued.
    * A headless task stays alive until the listener's promise resolves. listener must not reject.
    */
   setResponseListener(listener: () => Promise<void>): void;
