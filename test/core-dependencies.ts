@@ -12,7 +12,7 @@ function createMemoryFlags() {
     values,
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
-    clear: async () => values.clear(),
+    removeItem: async (key) => void values.delete(key),
   };
 }
 

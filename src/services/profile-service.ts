@@ -12,8 +12,7 @@ import { calculateTarget, type TargetOverride } from '@/domain/targets/target';
 import { toDayKey } from '@/domain/time/days';
 import { requireValid, validateWithSchema } from '@/domain/validation';
 import { deleteOverride, insertOverrides, selectOverrides } from '@/storage/override-table';
-import { replaceProfile, selectProfile } from '@/storage/profile-table';
-import type { SqlConnection } from '@/storage/sql-connection';
+import { replaceProfile, requireProfile, selectProfile } from '@/storage/profile-table';
 
 import type { ServiceContext } from './service-context';
 
@@ -25,12 +24,6 @@ export interface ProfileService {
   saveTheme(theme: ThemePreference): Promise<void>;
   saveOverride(nutrientId: string, dose: Dose): Promise<void>;
   resetOverride(nutrientId: string): Promise<void>;
-}
-
-async function requireProfile(connection: SqlConnection): Promise<Profile> {
-  const profile = await selectProfile(connection);
-  if (!profile) throw new Error('Expected one row in Profile, found none');
-  return profile;
 }
 
 export function createProfileService({

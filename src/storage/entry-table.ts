@@ -1,10 +1,11 @@
 import type { Dose } from '@/domain/amounts/dose';
+import type { BackupEntry } from '@/domain/backup/backup';
 import type { EntryTime, ExternalIntake, IntakeEntry, IntakeRecords } from '@/domain/intake/entry';
 import type { DayKey } from '@/domain/time/days';
 
 import { insertRows, type SqlConnection } from './sql-connection';
 
-const COLUMN_NAMES = [
+const BACKUP_COLUMN_NAMES = [
   'id',
   'nutrientId',
   'amount',
@@ -17,11 +18,9 @@ const COLUMN_NAMES = [
   'supplementName',
   'logGroupId',
   'source',
-  'healthSampleId',
-  'syncState',
-  'syncKey',
-  'syncVersion',
 ] as const;
+const SYNC_COLUMN_NAMES = ['healthSampleId', 'syncState', 'syncKey', 'syncVersion'] as const;
+const COLUMN_NAMES = [...BACKUP_COLUMN_NAMES, ...SYNC_COLUMN_NAMES];
 
 const ID_FILTER = 'id IN (SELECT value FROM json_each(?))';
 const MARK_FOR_SYNC = `syncVersion = syncVersion + 1,
@@ -56,6 +55,13 @@ export function selectEntriesById(
   return connection.getAllAsync(`SELECT * FROM IntakeEntry WHERE ${ID_FILTER} ORDER BY rowid`, [
     JSON.stringify(entryIds),
   ]);
+}
+
+export function selectBackupEntries(connection: SqlConnection): Promise<BackupEntry[]> {
+  return connection.getAllAsync(
+    `SELECT ${BACKUP_COLUMN_NAMES.join(', ')} FROM IntakeEntry ORDER BY rowid`,
+    [],
+  );
 }
 
 export async function selectEarliestDay(connection: SqlConnection): Promise<DayKey | null> {

@@ -19,6 +19,12 @@ export async function selectProfile(connection: SqlConnection): Promise<Profile 
   return row ? { ...row, healthAuthorized: row.healthAuthorized === 1 } : null;
 }
 
+export async function requireProfile(connection: SqlConnection): Promise<Profile> {
+  const profile = await selectProfile(connection);
+  if (!profile) throw new Error('Expected one row in Profile, found none');
+  return profile;
+}
+
 /** Must run in a transaction. The table holds at most one row. */
 export async function replaceProfile(connection: SqlConnection, profile: Profile): Promise<void> {
   await connection.execAsync('DELETE FROM Profile');

@@ -41,7 +41,12 @@ export interface Snooze {
 
 export const SNOOZE_MINUTES = 15;
 
-export function getReminderDose({ amount, typedAmount, typedUnit, form }: Reminder): Dose | null {
+export function getReminderDose({
+  amount,
+  typedAmount,
+  typedUnit,
+  form,
+}: Pick<Reminder, keyof Dose>): Dose | null {
   if (amount === null || typedAmount === null || typedUnit === null) return null;
   return { amount, typedAmount, typedUnit, form };
 }

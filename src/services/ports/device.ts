@@ -4,7 +4,7 @@ import type { LocaleSettings } from '@/domain/locale';
 export interface FlagStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  clear(): Promise<void>;
+  removeItem(key: string): Promise<void>;
 }
 
 /** Ambient values of the device, injected so that tests control them. */

@@ -1,0 +1,41 @@
+import { clearAllTables, compactDatabase } from '@/storage/clear-tables';
+
+import type { DataServiceDependencies } from './backup-service';
+import { CHANGE_TOPICS } from './change-notifier';
+import type { LaunchFlagService } from './launch-flag-service';
+import type { ServiceContext } from './service-context';
+
+/** With samplesRemain, no local data has been deleted, so the removal can be tried again. */
+export type DeletionResult =
+  { status: 'deleted' } | { status: 'samplesRemain'; sampleCount: number };
+
+export interface DeletionService {
+  deleteAllData(options: { removesSamples: boolean }): Promise<DeletionResult>;
+}
+
+export function createDeletionService(
+  { database, device, commitChange }: ServiceContext,
+  { files, health, reminders }: DataServiceDependencies,
+  launchFlags: LaunchFlagService,
+): DeletionService {
+  return {
+    deleteAllData: ({ removesSamples }) =>
+      health.runWithSyncPaused(async (sync) => {
+        const removal = removesSamples ? await sync.removeAllSamples() : null;
+        if (removal && removal.remainingNutrientIds.length > 0) {
+          return { status: 'samplesRemain', sampleCount: removal.remainingSampleCount };
+        }
+
+        await commitChange(CHANGE_TOPICS, clearAllTables);
+        // secure_delete has already zeroed the rows, so a failed cleanup step does not fail the deletion.
+        const cleanupSteps = [
+          launchFlags.saveFlags(null),
+          reminders.resetNotifications(),
+          files.deleteTemporaryFiles(),
+          database.runTask(compactDatabase),
+        ];
+        await Promise.all(cleanupSteps.map((step) => step.catch(device.reportError)));
+        return { status: 'deleted' };
+      }),
+  };
+}
