@@ -15,7 +15,7 @@ export { ModalSheet } from './components/ModalSheet';
 export { Notice } from './components/Notice';
 export { ProgressBar } from './components/ProgressBar';
 export { contentPadding, Screen, ScrollContent, type ScreenProps } from './components/Screen';
-export { Section, SectionTitle } from './components/Section';
+export { Section, SectionHint, SectionTitle } from './components/Section';
 export { SegmentedControl, type Option } from './components/SegmentedControl';
 export { Select } from './components/Select';
 export { SheetPanel, type SheetProps } from './components/SheetPanel';

@@ -12,6 +12,8 @@ interface ChipProps {
   accessibleName?: string;
   isSelected?: boolean;
   role?: 'button' | 'checkbox';
+  /** Narrow enough for a week of chips to share one row. */
+  compact?: boolean;
 }
 
 export function Chip({
@@ -20,6 +22,7 @@ export function Chip({
   accessibleName,
   isSelected = false,
   role = 'button',
+  compact,
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const chipColors = isSelected
@@ -31,9 +34,13 @@ export function Chip({
       aria-label={accessibleName}
       aria-checked={role === 'checkbox' ? isSelected : undefined}
       onPress={onPress}
-      style={[styles.chip, chipColors]}
+      style={[styles.chip, compact && styles.compact, chipColors]}
     >
-      <Text variant="label" color={isSelected ? 'action' : 'text'} isCentered>
+      <Text
+        variant={compact ? 'smallLabel' : 'label'}
+        color={isSelected ? 'action' : 'text'}
+        isCentered
+      >
         {label}
       </Text>
     </Touchable>
@@ -50,4 +57,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
+  compact: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

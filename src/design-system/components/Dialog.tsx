@@ -14,12 +14,13 @@ interface DialogProps {
   cancelLabel?: string;
   onConfirm(): void;
   onCancel(): void;
+  isDestructive?: boolean;
   /** Disables both buttons and the system back action. */
   isBusy?: boolean;
   children?: ReactNode;
 }
 
-/** Confirms a destructive action. It is open while mounted. */
+/** Asks before an action. It is open while mounted. */
 export function Dialog({
   title,
   message,
@@ -27,6 +28,7 @@ export function Dialog({
   cancelLabel = 'Cancel',
   onConfirm,
   onCancel,
+  isDestructive = true,
   isBusy,
   children,
 }: DialogProps): ReactNode {
@@ -60,7 +62,7 @@ export function Dialog({
             />
             <Button
               label={confirmLabel}
-              variant="danger"
+              variant={isDestructive ? 'danger' : 'primary'}
               compact
               grow
               disabled={isBusy}

@@ -17,6 +17,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** Extra content under the subtitle. */
   children?: ReactNode;
+  /** Removes the vertical padding, for a row inside a padded Card. */
+  flush?: boolean;
   testID?: string;
 }
 
@@ -27,10 +29,11 @@ export function ListRow({
   leading,
   trailing,
   children,
+  flush,
   testID,
 }: ListRowProps): ReactNode {
   return (
-    <Row gap="md" style={styles.row} testID={testID}>
+    <Row gap="md" style={!flush && styles.row} testID={testID}>
       {leading}
       <Row fill wrap>
         <View style={styles.text}>

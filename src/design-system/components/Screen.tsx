@@ -40,16 +40,18 @@ export function Screen({ header, children, footer, overlay, hasTabBar }: ScreenP
   );
 }
 
-export function ScrollContent({
-  children,
-  ref,
-}: {
+interface ScrollContentProps {
   children: ReactNode;
+  /** Makes the content focusable, so that a keyboard can scroll it although it has no control. */
+  isTextOnly?: boolean;
   ref?: Ref<ScrollView>;
-}): ReactNode {
+}
+
+export function ScrollContent({ children, isTextOnly, ref }: ScrollContentProps): ReactNode {
   return (
     <ScrollView
       ref={ref}
+      tabIndex={isTextOnly ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentPadding, styles.scrollContent]}
     >

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../tokens/primitives';
 import { Column } from './Layout';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 
 export function SectionTitle({ children }: { children: string }): ReactNode {
   return (
@@ -11,6 +11,10 @@ export function SectionTitle({ children }: { children: string }): ReactNode {
       {children}
     </Text>
   );
+}
+
+export function SectionHint({ children }: { children: string }): ReactNode {
+  return <Caption style={styles.hint}>{children}</Caption>;
 }
 
 interface SectionProps {
@@ -30,4 +34,5 @@ export function Section({ title, children, testID }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  hint: { paddingHorizontal: spacing.xs },
 });

@@ -18,6 +18,7 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): void;
   /** Set when the control switches the content below it instead of editing a value. */
   asTabs?: boolean;
+  small?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -26,6 +27,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   asTabs,
+  small,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
@@ -48,7 +50,11 @@ export function SegmentedControl<Value>({
             <View
               style={[styles.thumb, { backgroundColor: isSelected ? colors.card : colors.sunken }]}
             >
-              <Text variant="label" color={isSelected ? 'action' : 'secondaryText'} isCentered>
+              <Text
+                variant={small ? 'smallLabel' : 'label'}
+                color={isSelected ? 'action' : 'secondaryText'}
+                isCentered
+              >
                 {option.label}
               </Text>
             </View>

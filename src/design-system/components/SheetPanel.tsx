@@ -60,7 +60,7 @@ export function SheetPanel({
     >
       <View
         testID="sheet-backdrop"
-        style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
+        style={[styles.backdrop, { minHeight: insets.top + spacing.xxl }]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
       />

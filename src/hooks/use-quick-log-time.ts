@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import type { EntryTime } from '@/domain/intake/entry';
+import { createEntryTime, getDefaultEntryTime } from '@/domain/intake/logging-window';
+import type { DayKey } from '@/domain/time/days';
+import { createTimeDraft, parseTimeDraft, type TimeDraft } from '@/domain/time/time-draft';
+import { toTimeOfDay } from '@/domain/time/time-of-day';
+import { requireValid } from '@/domain/validation';
+
+import { useLocale, useNow } from './use-clock';
+import { useServices } from './use-services';
+
+interface QuickLogTime {
+  dayKey: DayKey;
+  draft: TimeDraft;
+  isValid: boolean;
+  changeDraft(draft: TimeDraft): void;
+  getEntryTime(): EntryTime;
+}
+
+/** Follows the clock and defaultDay until the time is edited, which fixes both across midnight. */
+export function useQuickLogTime(defaultDay: DayKey): QuickLogTime {
+  const { device } = useServices();
+  const currentDraft = createTimeDraft(toTimeOfDay(useNow()), useLocale());
+  const [edited, setEdited] = useState<{ dayKey: DayKey; draft: TimeDraft } | null>(null);
+  const { dayKey, draft } = edited ?? { dayKey: defaultDay, draft: currentDraft };
+  const time = parseTimeDraft(draft);
+  return {
+    dayKey,
+    draft,
+    isValid: time.isValid,
+    changeDraft: (nextDraft) => setEdited({ dayKey, draft: nextDraft }),
+    getEntryTime: () =>
+      edited
+        ? createEntryTime(dayKey, requireValid(time))
+        : getDefaultEntryTime(dayKey, device.getNow()),
+  };
+}
