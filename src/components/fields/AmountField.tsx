@@ -1,0 +1,54 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+
+import { Column, TextField } from '@/design-system';
+import { formatAmount } from '@/domain/amounts/number-format';
+import { useLocale } from '@/hooks/use-clock';
+
+import { AmountOptions, type AmountControlProps } from './AmountOptions';
+
+interface AmountFieldProps extends AmountControlProps {
+  focusOnMount?: boolean;
+  onSubmit?(): void;
+}
+
+export function AmountField({
+  focusOnMount,
+  onSubmit,
+  ...controlProps
+}: AmountFieldProps): ReactNode {
+  const { nutrient, draft, parsed, onChange } = controlProps;
+  const locale = useLocale();
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (!focusOnMount) return;
+    // One frame later than autoFocus, so that the sheet first records where to return the focus.
+    const frame = requestAnimationFrame(() => inputRef.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [focusOnMount]);
+
+  const isConverted = parsed.status === 'valid' && draft.unit !== nutrient.unit;
+  return (
+    <Column gap="sm">
+      <TextField
+        ref={inputRef}
+        accessibleName="Amount"
+        accessibilityHint={`In ${draft.unit}`}
+        variant="display"
+        inputMode="decimal"
+        placeholder="0"
+        value={draft.text}
+        suffix={
+          isConverted
+            ? `${draft.unit}\n= ${formatAmount(parsed.dose.amount, nutrient.unit, locale)}`
+            : draft.unit
+        }
+        isInvalid={parsed.status === 'invalid'}
+        onChangeText={(text) => onChange({ ...draft, text })}
+        onSubmitEditing={onSubmit}
+      />
+      <AmountOptions {...controlProps} />
+    </Column>
+  );
+}
