@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { openQuickLog, openSupplementEditor } from '@/components/shared/routes';
+import { Button, Caption, Card, Column, Row, Text } from '@/design-system';
+
+export function EmptyDayCard(): ReactNode {
+  return (
+    <Card testID="empty-day-card">
+      <Column>
+        <Text variant="subheading" headingLevel={2}>
+          Nothing logged yet
+        </Text>
+        <Caption>Save a bottle once, then log it with one tap.</Caption>
+      </Column>
+      <Row wrap>
+        <Button label="Log a nutrient" compact grow onPress={openQuickLog} />
+        <Button
+          label="Create a supplement"
+          variant="secondary"
+          compact
+          grow
+          onPress={openSupplementEditor}
+        />
+      </Row>
+    </Card>
+  );
+}
