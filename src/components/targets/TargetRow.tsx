@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NutrientSymbol } from '@/components/shared/NutrientSymbol';
+import { openTargetEditor } from '@/components/shared/routes';
+import { Button, Icon, ListRow, Row, spacing, Text, Touchable } from '@/design-system';
+import { formatAmount, formatNumber } from '@/domain/amounts/number-format';
+import type { LocaleSettings } from '@/domain/locale';
+import { findOutdatedDriAmount, type Target } from '@/domain/targets/target';
+import { BASIS_ABBREVIATIONS } from '@/domain/targets/target-format';
+import { useLocale } from '@/hooks/use-clock';
+import { useResetOverride } from '@/hooks/use-reset-override';
+import { useSnackbar } from '@/hooks/use-snackbar';
+
+import { DriChangeNotice } from './DriChangeNotice';
+
+function formatSubtitle(
+  { override, recommendation, limit }: Target,
+  locale: LocaleSettings,
+): string {
+  const abbreviation = BASIS_ABBREVIATIONS[recommendation.basis];
+  if (override)
+    return `Your target · ${abbreviation} ${formatNumber(recommendation.amount, locale)}`;
+  if (limit) return `${abbreviation} · limit ${formatNumber(limit.amount, locale)}`;
+  return recommendation.basis === 'ai' ? 'Adequate intake' : abbreviation;
+}
+
+export function TargetRow({ target }: { target: Target }): ReactNode {
+  const locale = useLocale();
+  const resetOverride = useResetOverride();
+  const { runAction } = useSnackbar();
+  const { nutrient, override } = target;
+  const amountText = formatAmount(target.amount, nutrient.unit, locale);
+  const subtitle = formatSubtitle(target, locale);
+  return (
+    <View testID={`target-row-${nutrient.id}`}>
+      <Row wrap style={styles.row}>
+        <Touchable
+          aria-label={`${nutrient.name}, ${amountText}, ${subtitle}`}
+          onPress={() => openTargetEditor(nutrient.id)}
+          style={styles.link}
+        >
+          <ListRow
+            leading={<NutrientSymbol nutrient={nutrient} />}
+            title={nutrient.name}
+            subtitle={subtitle}
+            trailing={
+              <Row gap="xs">
+                <Text variant="label">{amountText}</Text>
+                {!override && <Icon name="next" size={20} />}
+              </Row>
+            }
+          />
+        </Touchable>
+        {override && (
+          <View style={styles.resetButton}>
+            <Button
+              label="Reset"
+              accessibleName={`Reset ${nutrient.name}`}
+              variant="secondary"
+              compact
+              onPress={() => runAction(() => resetOverride(override))}
+            />
+          </View>
+        )}
+      </Row>
+      {findOutdatedDriAmount(target) !== null && (
+        <View style={styles.notice}>
+          <DriChangeNotice nutrient={nutrient} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  link: { flexGrow: 1, flexShrink: 1, flexBasis: 236 },
+  resetButton: { paddingVertical: spacing.sm },
+  notice: { paddingBottom: spacing.md },
+});
