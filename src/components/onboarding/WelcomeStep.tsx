@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RestoreButton } from '@/components/data/RestoreButton';
+import { BrandMark } from '@/components/shared/BrandMark';
+import {
+  Button,
+  Column,
+  contentPadding,
+  Screen,
+  ScrollContent,
+  spacing,
+  Text,
+} from '@/design-system';
+
+export function WelcomeStep({ onContinue }: { onContinue(): void }): ReactNode {
+  const footer = (
+    <>
+      <Button label="Get started" onPress={onContinue} />
+      <RestoreButton variant="plain" />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <ScrollContent isTextOnly>
+        <View style={styles.mark}>
+          <BrandMark diameter={228} showsName />
+        </View>
+        <Column gap="md" style={styles.text}>
+          <Text variant="title" headingLevel={1}>
+            {'Enough of each.\nNot too much.'}
+          </Text>
+          <Text color="secondaryText">
+            Daily targets for 27 vitamins and minerals, set for your age and sex. No account, and
+            everything stays on your phone.
+          </Text>
+        </Column>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.xl },
+  text: { paddingHorizontal: spacing.sm, marginBottom: spacing.xl - contentPadding.paddingBottom },
+});
