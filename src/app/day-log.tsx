@@ -1,0 +1,1 @@
+export { DayLogSheet as default } from '@/components/logging/DayLogSheet';

@@ -1,0 +1,1 @@
+export { TargetListScreen as default } from '@/components/targets/TargetListScreen';
