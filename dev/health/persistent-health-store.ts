@@ -18,7 +18,7 @@ export function createPersistentHealthStore(onOpenSettings: () => void): MemoryH
   const samplesLoaded = get<Partial<MemoryHealthState>>(STATE_KEY).then(
     (saved) => void Object.assign(state, saved),
   );
-  let lastSave = samplesLoaded;
+  let lastSave: Promise<void> = samplesLoaded;
   let isSaveQueued = false;
 
   async function saveOwnSamples(): Promise<void> {

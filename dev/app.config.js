@@ -1,0 +1,10 @@
+const { version } = require('../package.json');
+
+module.exports = {
+  name: 'Modicum',
+  slug: 'modicum-dev',
+  version,
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../assets/favicon.png' },
+  plugins: [['expo-router', { sitemap: false }]],
+};
