@@ -31,6 +31,7 @@ function exportBundles(): Record<Platform, PlatformExport> {
   const exportArguments = [
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...(canCompileBytecode ? [] : ['--no-bytecode']),
+    // As in a Gradle release build, this also moves debug information out of the bytecode.
     '--source-maps',
     '--dump-assetmap',
     '--output-dir',
