@@ -23,7 +23,6 @@ export async function createSqlJsConnection(fileBytes?) {
     },
     // The data outlives closeAsync, as a file would, so that a test can reopen it.
     async closeAsync() {},
-    /** sql.js reopens the database to export it, which resets connection pragmas. */
     exportFile: () => sqlite.export(),
     dispose: () => sqlite.close(),
   };

@@ -9,8 +9,14 @@ import type { ServiceContext } from './service-context';
 export type DeletionResult =
   { status: 'deleted' } | { status: 'samplesRemain'; sampleCount: number };
 
+export interface DeletionOptions {
+  removesSamples: boolean;
+  /** Deletes the local data even when some samples cannot be removed. */
+  acceptsRemainingSamples?: boolean;
+}
+
 export interface DeletionService {
-  deleteAllData(options: { removesSamples: boolean }): Promise<DeletionResult>;
+  deleteAllData(options: DeletionOptions): Promise<DeletionResult>;
 }
 
 export function createDeletionService(
@@ -19,10 +25,10 @@ export function createDeletionService(
   launchFlags: LaunchFlagService,
 ): DeletionService {
   return {
-    deleteAllData: ({ removesSamples }) =>
+    deleteAllData: ({ removesSamples, acceptsRemainingSamples }) =>
       health.runWithSyncPaused(async (sync) => {
         const removal = removesSamples ? await sync.removeAllSamples() : null;
-        if (removal && removal.remainingNutrientIds.length > 0) {
+        if (removal && removal.remainingNutrientIds.length > 0 && !acceptsRemainingSamples) {
           return { status: 'samplesRemain', sampleCount: removal.remainingSampleCount };
         }
 

@@ -147,6 +147,7 @@ export function createIntakeService({
 
     restoreEntries: (entries) =>
       commitChange(['entries'], async (connection) => {
+        entries.forEach((entry) => assertInLoggingWindow(entry.dayKey, device.getNow()));
         const supplements = await selectSupplements(connection);
         const restoredEntries = entries.map((entry) => ({
           ...entry,

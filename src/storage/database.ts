@@ -22,6 +22,8 @@ async function openMigratedConnection(
   let connection: SqlConnection | undefined;
   try {
     connection = await openConnection();
+    // execAsync reports a damaged file as such; a prepared statement hides that behind its own error.
+    await connection.execAsync('SELECT count(*) FROM sqlite_schema');
     // secure_delete zeroes deleted rows, so they cannot be read from the file afterwards.
     await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
     await applyMigrations(connection, MIGRATIONS);

@@ -4,8 +4,8 @@ import { createEntryTime, isInLoggingWindow } from '@/domain/intake/logging-wind
 import { addDays, toDayKey } from '@/domain/time/days';
 
 import { FULL_GRANT, NO_GRANT } from '../../dev/health/memory-health-state';
+import { FEMALE_AGED_30 } from '../core-dependencies';
 import { createNutrientDose } from '../core-services';
-import { restoreBackup, wipeSyncTables } from './data-operations';
 import { createGrantWithout } from './sync-fixture';
 
 const MILLISECONDS_PER_HOUR = 3_600_000;
@@ -123,6 +123,7 @@ export const SYNC_COMMANDS = {
     weight: 2,
     args: {},
     async run(simulation) {
+      simulation.backupText = await simulation.app.exportBackupText();
       simulation.backupEntries = await simulation.app.loadEntries();
     },
   },
@@ -131,7 +132,7 @@ export const SYNC_COMMANDS = {
     args: {},
     async run(simulation) {
       if (!simulation.backupEntries) return;
-      await simulation.runUntilSettled(restoreBackup(simulation.app, simulation.backupEntries));
+      await simulation.runUntilSettled(simulation.app.restoreBackupText(simulation.backupText));
       releaseKeptSamples(simulation);
       simulation.deletedEntries = [];
     },
@@ -139,21 +140,16 @@ export const SYNC_COMMANDS = {
   deleteAll: {
     weight: 1,
     args: { removesSamples: fc.boolean() },
-    run(simulation, { removesSamples }) {
+    async run(simulation, { removesSamples }) {
       const { app, store, keptSyncKeys } = simulation;
       simulation.deletedEntries = [];
-      return simulation.runUntilSettled(
-        app.health.runWithSyncPaused(async ({ removeAllSamples }) => {
-          if (removesSamples) {
-            const isCancelled = (await removeAllSamples()).remainingNutrientIds.length > 0;
-            if (isCancelled) return;
-            keptSyncKeys.clear();
-          } else {
-            store.listOwnSamples().forEach(({ syncKey }) => keptSyncKeys.add(syncKey));
-          }
-          await wipeSyncTables(app);
-        }),
+      const { status } = await simulation.runUntilSettled(
+        app.deletion.deleteAllData({ removesSamples }),
       );
+      if (status !== 'deleted') return;
+      if (removesSamples) keptSyncKeys.clear();
+      else store.listOwnSamples().forEach(({ syncKey }) => keptSyncKeys.add(syncKey));
+      await app.profile.saveDemographics(FEMALE_AGED_30);
     },
   },
 };

@@ -1,11 +1,11 @@
 import { HEALTH_NUTRIENT_IDS } from '@/domain/health/access';
 import { createEntryTime } from '@/domain/intake/logging-window';
-import { createHealthSyncService } from '@/services/health/health-sync-service';
 
 import { createMemoryHealthState, FULL_GRANT } from '../../dev/health/memory-health-state';
 import { createMemoryHealthStore } from '../../dev/health/memory-health-store';
+import { createAppServices } from '../app-services';
 import { createCoreDependencies, FEMALE_AGED_30, TODAY } from '../core-dependencies';
-import { createCoreServices, createNutrientDose } from '../core-services';
+import { createNutrientDose } from '../core-services';
 
 export function createGrantWithout(nutrientId) {
   const writableNutrientIds = HEALTH_NUTRIENT_IDS.filter((id) => id !== nutrientId);
@@ -14,16 +14,13 @@ export function createGrantWithout(nutrientId) {
 
 /** Calling this again with the same arguments simulates an app restart. */
 export function createSyncApp(dependencies, store) {
-  const services = createCoreServices(dependencies);
+  const services = createAppServices(dependencies, store);
   return {
     ...services,
     dependencies,
     store,
-    health: createHealthSyncService(services.context, store),
-    loadEntries: () =>
-      services.context.database.runTask((connection) =>
-        connection.getAllAsync('SELECT * FROM IntakeEntry ORDER BY rowid', []),
-      ),
+    loadEntries: async () =>
+      (await services.intake.loadRecords('0000-01-01', '9999-12-31')).entries,
     async logEntry(nutrientId, amount, time = '08:00', dayKey = TODAY) {
       const dose = createNutrientDose(nutrientId, amount);
       return (await services.intake.logNutrient(dose, createEntryTime(dayKey, time)))[0];

@@ -33,6 +33,7 @@ export async function createSyncSimulation() {
     app: createSyncApp(dependencies, steppedStore),
     /** The result of the last delete, for undo. */
     deletedEntries: [],
+    backupText: null,
     backupEntries: null,
     /** Samples that the user chose to keep when deleting all data. */
     keptSyncKeys: new Set(),

@@ -6,6 +6,7 @@ import { useHealthStatus } from '@/hooks/use-health';
 import { useServices } from '@/hooks/use-services';
 import { useSnackbar } from '@/hooks/use-snackbar';
 import { useSubmission } from '@/hooks/use-submission';
+import type { DeletionOptions } from '@/services/deletion-service';
 
 export function DeleteAllDialog({ onClose }: { onClose(): void }): ReactNode {
   const { deletion } = useServices();
@@ -15,11 +16,11 @@ export function DeleteAllDialog({ onClose }: { onClose(): void }): ReactNode {
   const [isRemovalChecked, setIsRemovalChecked] = useState(false);
   const [remainingSampleCount, setRemainingSampleCount] = useState<number | null>(null);
 
-  function deleteAllData(removesSamples: boolean): void {
+  function deleteAllData(options: DeletionOptions): void {
     submit(async () => {
       // A pending Undo could otherwise bring an entry back.
       dismissMessage();
-      const result = await deletion.deleteAllData({ removesSamples });
+      const result = await deletion.deleteAllData(options);
       if (result.status === 'samplesRemain') setRemainingSampleCount(result.sampleCount);
     }, 'Could not delete your data. Try again.');
   }
@@ -35,14 +36,14 @@ export function DeleteAllDialog({ onClose }: { onClose(): void }): ReactNode {
         cancelLabel="Keep my data"
         isBusy={isSubmitting}
         onCancel={onClose}
-        onConfirm={() => deleteAllData(false)}
+        onConfirm={() => deleteAllData({ removesSamples: true, acceptsRemainingSamples: true })}
       >
         <ErrorMessage message={errorMessage} />
         <Button
           label="Try again"
           compact
           disabled={isSubmitting}
-          onPress={() => deleteAllData(true)}
+          onPress={() => deleteAllData({ removesSamples: true })}
         />
       </Dialog>
     );
@@ -55,7 +56,7 @@ export function DeleteAllDialog({ onClose }: { onClose(): void }): ReactNode {
       confirmLabel="Delete everything"
       isBusy={isSubmitting}
       onCancel={onClose}
-      onConfirm={() => deleteAllData(isRemovalChecked)}
+      onConfirm={() => deleteAllData({ removesSamples: isRemovalChecked })}
     >
       <CheckboxRow
         title={`Also remove Modicum’s samples from ${storeName}`}

@@ -78,7 +78,7 @@ describe('the cache', () => {
 
   test('publishes nothing when no amount changed', async () => {
     const listener = jest.fn();
-    app.context.changes.subscribe(['externalIntakes', 'syncState', 'profile'], listener);
+    app.changes.subscribe(['externalIntakes', 'syncState', 'profile'], listener);
     await refreshWeek();
     expect(listener).not.toHaveBeenCalled();
   });

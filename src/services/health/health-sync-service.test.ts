@@ -87,18 +87,18 @@ describe('status', () => {
   });
 
   test('is published after a write', async () => {
-    const { health, context, logEntry } = await createSyncFixture();
+    const { health, changes, logEntry } = await createSyncFixture();
     const listener = jest.fn();
-    context.changes.subscribe(['syncState'], listener);
+    changes.subscribe(['syncState'], listener);
     await logEntry('zinc', 5);
     await health.waitUntilIdle();
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
   test('is not published by a pass without work', async () => {
-    const { health, context } = await createSyncFixture();
+    const { health, changes } = await createSyncFixture();
     const listener = jest.fn();
-    context.changes.subscribe(CHANGE_TOPICS, listener);
+    changes.subscribe(CHANGE_TOPICS, listener);
     await health.syncDueEntries();
     expect(listener).not.toHaveBeenCalled();
   });

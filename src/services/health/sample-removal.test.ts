@@ -3,7 +3,6 @@ import { createEntryTime } from '@/domain/intake/logging-window';
 
 import { FULL_GRANT, NO_GRANT } from '../../../dev/health/memory-health-state';
 import { createCoreDependencies, FEMALE_AGED_30, TODAY } from '../../../test/core-dependencies';
-import { restoreBackup, wipeSyncTables } from '../../../test/health/data-operations';
 import {
   createGrantWithout,
   createSyncApp,
@@ -14,7 +13,7 @@ import {
 let app;
 let health;
 let store;
-let backupEntries;
+let backupText;
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -23,11 +22,11 @@ beforeEach(async () => {
   await app.logEntry('iron', 18, '07:00');
   await app.logEntry('zinc', 5, '08:00');
   await health.waitUntilIdle();
-  backupEntries = await app.loadEntries();
+  backupText = await app.exportBackupText();
 });
 
 const removeAllSamples = () => health.runWithSyncPaused((sync) => sync.removeAllSamples());
-const wipeKeepingSamples = () => health.runWithSyncPaused(() => wipeSyncTables(app));
+const wipeKeepingSamples = () => app.deletion.deleteAllData({ removesSamples: false });
 const listSampleNutrientIds = () =>
   store
     .listOwnSamples()
@@ -85,7 +84,7 @@ describe('removeAllSamples', () => {
 
 describe('restore cleanup', () => {
   async function restoreAndSync() {
-    await restoreBackup(app, backupEntries);
+    await app.restoreBackupText(backupText);
     await health.waitUntilIdle();
   }
 
@@ -130,7 +129,7 @@ describe('restore cleanup', () => {
     store.updateSettings({ grant: NO_GRANT });
     const newApp = createSyncApp(await createCoreDependencies(), store);
     await newApp.profile.saveDemographics(FEMALE_AGED_30);
-    await restoreBackup(newApp, backupEntries);
+    await newApp.restoreBackupText(backupText);
     await newApp.health.waitUntilIdle();
     store.updateSettings({ grant: FULL_GRANT });
     await newApp.health.syncDueEntries();
