@@ -5,6 +5,6 @@ module.exports = {
   slug: 'modicum-dev',
   version,
   platforms: ['web'],
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/favicon.png') },
   plugins: [['expo-router', { sitemap: false }]],
 };

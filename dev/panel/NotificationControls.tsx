@@ -1,12 +1,26 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 
-import { ACTION_LABELS, CATEGORY_ACTIONS } from '@/domain/reminders/notification';
+import {
+  ACTION_LABELS,
+  CATEGORY_ACTIONS,
+  type NotificationAction,
+} from '@/domain/reminders/notification';
 
+import { isAppClosed, restartApp } from '../app-process';
 import type { FakeScheduler } from '../notifications/fake-scheduler';
 import { PanelSelect } from './PanelSelect';
 
 export function NotificationControls({ scheduler }: { scheduler: FakeScheduler }): ReactNode {
   const state = useSyncExternalStore(scheduler.subscribe, scheduler.getState);
+
+  async function pressAction(identifier: string, action: NotificationAction): Promise<void> {
+    const launchesApp = action === 'open' && isAppClosed;
+    // The response must stay queued for the launched app to handle.
+    if (launchesApp) scheduler.removeResponseListener();
+    await scheduler.pressAction(identifier, action);
+    if (launchesApp) restartApp({ isClosed: false });
+  }
+
   return (
     <section>
       <h2>Notifications</h2>
@@ -19,7 +33,7 @@ export function NotificationControls({ scheduler }: { scheduler: FakeScheduler }
               {body}
             </span>
             {CATEGORY_ACTIONS[category].map((action) => (
-              <button key={action} onClick={() => scheduler.pressAction(identifier, action)}>
+              <button key={action} onClick={() => pressAction(identifier, action)}>
                 {ACTION_LABELS[action]}
               </button>
             ))}
