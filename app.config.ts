@@ -50,6 +50,7 @@ const config: ExpoConfig = {
       backgroundColor: lightColors.page,
     },
   },
+  experiments: { reactCompiler: true },
   plugins: [
     // Mods run in reverse order, so the first plugin sees the changes of all the others.
     './plugins/with-local-notifications-only.ts',

@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./metro.shared');
 
 // The app has its own tab bar, so expo-router need not ship the Material Symbols font for native tabs.
 process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = createMetroConfig(__dirname);

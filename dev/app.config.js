@@ -6,5 +6,6 @@ module.exports = {
   version,
   platforms: ['web'],
   web: { output: 'single', favicon: require.resolve('../assets/favicon.png') },
+  experiments: { reactCompiler: true },
   plugins: [['expo-router', { sitemap: false }]],
 };

@@ -1,8 +1,8 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../metro.shared');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 config.watchFolders.push(path.resolve(__dirname, '../src'));
 // expo-sqlite loads SQLite as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');

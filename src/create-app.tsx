@@ -11,6 +11,8 @@ const routeContext = require.context('./app');
 export function createApp(services: Services): ComponentType {
   preventAutoHideAsync().catch(services.device.reportError);
   const contextValue = createAppContextValue(services);
+  // Started before the first render, so that the database opens while the router mounts.
+  void contextValue.dataStore.getState().loadAll();
   return function App(): ReactNode {
     return (
       <AppContext value={contextValue}>

@@ -13,15 +13,13 @@ interface LaunchState {
   retryLoad(): Promise<void>;
 }
 
-/** Loads the stored data on mount. */
 export function useLaunch(): LaunchState {
   const { clockStore, dataStore } = useAppContext();
 
   useEffect(() => {
     // A headless task may have created the stores hours before the first screen mounts.
     clockStore.getState().refreshClock();
-    void dataStore.getState().loadAll();
-  }, [clockStore, dataStore]);
+  }, [clockStore]);
 
   return useStore(
     dataStore,

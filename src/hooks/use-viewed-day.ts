@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import type { IntakeRecords } from '@/domain/intake/entry';
 import { calculateProgress, type NutrientProgress } from '@/domain/intake/progress';
+import type { Target } from '@/domain/targets/target';
 import type { DayKey } from '@/domain/time/days';
 import { useAppContext } from '@/providers/app-context';
 
@@ -23,6 +25,14 @@ export function useViewedDayProgress(): NutrientProgress[] {
   return useMemo(
     () => targets.map((target) => calculateProgress(target, records)),
     [targets, records],
+  );
+}
+
+/** Renders its caller only when this nutrient's figures change. */
+export function useTargetProgress(target: Target): NutrientProgress {
+  return useStore(
+    useAppContext().dayStore,
+    useShallow((state) => calculateProgress(target, state.records)),
   );
 }
 

@@ -8,7 +8,8 @@ import { Column, spacing, useTheme } from '@/design-system';
 import { groupIntoLogItems } from '@/domain/intake/day-log';
 import type { NutrientKind } from '@/domain/nutrients';
 import { useHealthRefresh } from '@/hooks/use-health';
-import { useViewedDayProgress, useViewedDayRecords } from '@/hooks/use-viewed-day';
+import { useTargets } from '@/hooks/use-profile';
+import { useViewedDay, useViewedDayRecords } from '@/hooks/use-viewed-day';
 
 import { DateSwitcher } from './DateSwitcher';
 import { DayLogLink } from './DayLogLink';
@@ -17,44 +18,43 @@ import { NutrientRow } from './NutrientRow';
 import { SummaryCard } from './SummaryCard';
 import { SupplementTiles } from './SupplementTiles';
 
-function DashboardContent(): ReactNode {
+function DayLogCard(): ReactNode {
+  const { entries, externalIntakes } = useViewedDayRecords();
+  if (entries.length > 0) return <DayLogLink logCount={groupIntoLogItems(entries).length} />;
+  return externalIntakes.length === 0 && <EmptyDayCard />;
+}
+
+/** The cards and rows subscribe to the day's records themselves, so a log does not render the list. */
+export function DashboardScreen(): ReactNode {
   const [kind, setKind] = useState<NutrientKind>('vitamin');
   const { colors } = useTheme();
   const healthRefresh = useHealthRefresh();
-  const progressList = useViewedDayProgress();
-  const { entries, externalIntakes } = useViewedDayRecords();
+  const targets = useTargets(useViewedDay());
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <SummaryCard progressList={progressList} />
+      <SummaryCard />
       <SupplementTiles />
-      {entries.length > 0 && <DayLogLink logCount={groupIntoLogItems(entries).length} />}
-      {entries.length === 0 && externalIntakes.length === 0 && <EmptyDayCard />}
+      <DayLogCard />
       <KindTabs value={kind} onChange={setKind} />
     </Column>
   );
 
   return (
-    <CardList
-      header={header}
-      refreshControl={
-        <RefreshControl
-          {...healthRefresh}
-          tintColor={colors.action}
-          colors={[colors.action]}
-          progressBackgroundColor={colors.card}
-        />
-      }
-      items={progressList.filter(({ target }) => target.nutrient.kind === kind)}
-      renderRow={(progress) => <NutrientRow progress={progress} />}
-    />
-  );
-}
-
-export function DashboardScreen(): ReactNode {
-  return (
     <TabScreen header={<DateSwitcher />}>
-      <DashboardContent />
+      <CardList
+        header={header}
+        items={targets.filter(({ nutrient }) => nutrient.kind === kind)}
+        renderRow={(target) => <NutrientRow target={target} />}
+        refreshControl={
+          <RefreshControl
+            {...healthRefresh}
+            tintColor={colors.action}
+            colors={[colors.action]}
+            progressBackgroundColor={colors.card}
+          />
+        }
+      />
     </TabScreen>
   );
 }

@@ -6,6 +6,7 @@ import { Badge, Caption, Card, Column, Row, Text } from '@/design-system';
 import type { NutrientProgress } from '@/domain/intake/progress';
 import { getInlineName, type NutrientKind } from '@/domain/nutrients';
 import { capitalizeText, formatList } from '@/domain/text';
+import { useViewedDayProgress } from '@/hooks/use-viewed-day';
 
 import { SummaryChips } from './SummaryChips';
 
@@ -55,11 +56,8 @@ function KindCount({ kind, label, progressList }: KindCountProps): ReactNode {
   );
 }
 
-export function SummaryCard({
-  progressList,
-}: {
-  progressList: readonly NutrientProgress[];
-}): ReactNode {
+export function SummaryCard(): ReactNode {
+  const progressList = useViewedDayProgress();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const hitCount = countHits(progressList);
   const countSuffix = ` of ${progressList.length} hit`;
