@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { Services } from '@/services/create-services';
 
-import { isAppClosed, restartApp } from '../app-process';
+import { isAppClosed, restartApp, returnToForeground } from '../app-process';
 import { setWritesFailing } from '../browser-connection';
 import { createSampleBackup, SAMPLE_SIZES, type SampleSize } from '../sample-data/sample-backup';
 
@@ -44,9 +44,7 @@ export function DataControls({ services }: { services: Services }): ReactNode {
         <button onClick={() => restartApp({ isClosed: !isAppClosed })}>
           {isAppClosed ? 'Open app' : 'Close app'}
         </button>
-        <button onClick={() => document.dispatchEvent(new Event('visibilitychange'))}>
-          Return to foreground
-        </button>
+        <button onClick={returnToForeground}>Return to foreground</button>
       </div>
       <p role="status">{status}</p>
       <label>

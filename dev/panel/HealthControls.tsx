@@ -2,7 +2,8 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 
 import { listOtherNutrientIds } from '@/domain/health/access';
 
-import { FULL_GRANT, NO_GRANT } from '../health/memory-health-state';
+import { returnToForeground } from '../app-process';
+import { FULL_GRANT, NO_GRANT, type MemoryHealthSettings } from '../health/memory-health-state';
 import type { MemoryHealthStore } from '../health/memory-health-store';
 import { PanelSelect } from './PanelSelect';
 
@@ -11,6 +12,13 @@ const PARTIAL_GRANT = { writableNutrientIds: listOtherNutrientIds(['iron']), can
 export function HealthControls({ healthStore }: { healthStore: MemoryHealthStore }): ReactNode {
   const settings = useSyncExternalStore(healthStore.subscribe, healthStore.getSettings);
   const { updateSettings } = healthStore;
+
+  // On a phone these change only while the app is in the background.
+  function updateSystemSettings(changes: Partial<MemoryHealthSettings>): void {
+    updateSettings(changes);
+    returnToForeground();
+  }
+
   return (
     <>
       <PanelSelect
@@ -18,7 +26,7 @@ export function HealthControls({ healthStore }: { healthStore: MemoryHealthStore
         valuesByLabel={{ Android: false, iOS: true }}
         value={settings.hidesReadAccess}
         onChange={(isIos) =>
-          updateSettings({
+          updateSystemSettings({
             hidesReadAccess: isIos,
             displayName: isIos ? 'Apple Health' : 'Health Connect',
           })
@@ -32,7 +40,7 @@ export function HealthControls({ healthStore }: { healthStore: MemoryHealthStore
           Unsupported: 'unavailable',
         }}
         value={settings.availability}
-        onChange={(availability) => updateSettings({ availability })}
+        onChange={(availability) => updateSystemSettings({ availability })}
       />
       <PanelSelect
         label="Answer to the health prompt"
@@ -49,7 +57,7 @@ export function HealthControls({ healthStore }: { healthStore: MemoryHealthStore
           Refused: NO_GRANT,
         }}
         value={settings.grant}
-        onChange={(grant) => updateSettings({ grant })}
+        onChange={(grant) => updateSystemSettings({ grant })}
       />
       <PanelSelect
         label="Failing calls"

@@ -4,6 +4,7 @@ import { HEALTH_NUTRIENT_IDS } from '@/domain/health/access';
 import type { ExternalSample } from '@/domain/health/sample';
 import { getNutrient } from '@/domain/nutrients';
 
+import { returnToForeground } from '../app-process';
 import type { MemoryHealthStore } from '../health/memory-health-store';
 
 const LISTED_SAMPLE_COUNT = 30;
@@ -48,6 +49,7 @@ export function HealthSamples({ healthStore }: { healthStore: MemoryHealthStore 
       takenAt: new Date().toISOString(),
       sourceName: 'Food Diary',
     });
+    returnToForeground();
   }
 
   return (
@@ -71,10 +73,7 @@ export function HealthSamples({ healthStore }: { healthStore: MemoryHealthStore 
         />
         <button>Add sample</button>
       </form>
-      <p>
-        Adds another app’s sample, in the nutrient’s own unit. The app reads it on its next return
-        to the foreground.
-      </p>
+      <p>Adds another app’s sample, in the nutrient’s own unit.</p>
       <h3>{`Samples · ${listing.totalCount}`}</h3>
       <ul>
         {listing.latestSamples.map(({ nutrientId, amount, takenAt, sourceName }, index) => {

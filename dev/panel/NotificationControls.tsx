@@ -6,7 +6,7 @@ import {
   type NotificationAction,
 } from '@/domain/reminders/notification';
 
-import { isAppClosed, restartApp } from '../app-process';
+import { isAppClosed, restartApp, returnToForeground } from '../app-process';
 import type { FakeScheduler } from '../notifications/fake-scheduler';
 import { PanelSelect } from './PanelSelect';
 
@@ -50,7 +50,10 @@ export function NotificationControls({ scheduler }: { scheduler: FakeScheduler }
         label="Current permission"
         valuesByLabel={{ 'Not asked': 'undetermined', Allowed: 'granted', Refused: 'denied' }}
         value={state.permission}
-        onChange={scheduler.setPermission}
+        onChange={(permission) => {
+          scheduler.setPermission(permission);
+          returnToForeground();
+        }}
       />
       <h3>{`Scheduled · ${state.pendingRequests.length}`}</h3>
       <ul>

@@ -49,11 +49,8 @@ select {
 }
 
 @media (min-width: 840px) {
-  body {
-    background: light-dark(#ddd6c4, #0b0b09);
-  }
-
   .frame {
+    background: light-dark(#ddd6c4, #0b0b09);
     flex-direction: row-reverse;
     align-items: center;
     justify-content: center;

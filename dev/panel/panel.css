@@ -5,7 +5,8 @@
   background: light-dark(#ddd6c4, #0b0b09);
   color: light-dark(#1f2320, #f2eee3);
   font:
-    13px/1.4 system-ui,
+    13px/1.4 PlusJakartaSans_400Regular,
+    system-ui,
     sans-serif;
 }
 .panel * {
@@ -29,6 +30,10 @@
 .panel :is(h2, h3, p, ul) {
   margin: 0;
   padding: 0;
+}
+.panel :is(h2, h3, strong, button) {
+  font-family: PlusJakartaSans_600SemiBold, system-ui, sans-serif;
+  font-weight: normal;
 }
 .panel h2 {
   font-size: 15px;
@@ -63,7 +68,7 @@
   gap: 6px;
   min-height: 24px;
 }
-.panel :is(button, select, input:not([type='checkbox'])) {
+.panel :where(button, select, input:not([type='checkbox'])) {
   min-height: 28px;
   padding: 0 10px;
   border: 0;
@@ -78,7 +83,6 @@
 .panel button {
   background: light-dark(#dceadf, #263b31);
   color: light-dark(#24584b, #93cdb5);
-  font-weight: 600;
   cursor: pointer;
 }
 .panel button:disabled {
