@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RestoreButton } from '@/components/data/RestoreButton';
 import { BrandMark } from '@/components/shared/BrandMark';
@@ -13,7 +13,10 @@ import {
   Text,
 } from '@/design-system';
 
+const SHORT_WINDOW_HEIGHT = 640;
+
 export function WelcomeStep({ onContinue }: { onContinue(): void }): ReactNode {
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const footer = (
     <>
       <Button label="Get started" onPress={onContinue} />
@@ -24,7 +27,7 @@ export function WelcomeStep({ onContinue }: { onContinue(): void }): ReactNode {
     <Screen footer={footer}>
       <ScrollContent isTextOnly>
         <View style={styles.mark}>
-          <BrandMark diameter={228} showsName />
+          <BrandMark diameter={isShort ? 188 : 228} showsName />
         </View>
         <Column gap="md" style={styles.text}>
           <Text variant="title" headingLevel={1}>

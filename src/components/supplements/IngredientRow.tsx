@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 
 import { AmountOptions } from '@/components/fields/AmountOptions';
 import { NutrientSelect } from '@/components/fields/NutrientSelect';
@@ -19,6 +19,9 @@ import { formatAmount } from '@/domain/amounts/number-format';
 import { getNutrient, type Nutrient } from '@/domain/nutrients';
 import type { IngredientDraft, ParsedIngredient } from '@/domain/supplements/supplement-draft';
 import { useLocale } from '@/hooks/use-clock';
+
+// In a narrower window the symbol would push the amount onto a second line.
+const MIN_WIDTH_FOR_SYMBOL = 390;
 
 interface IngredientRowProps {
   ingredient: ParsedIngredient;
@@ -40,6 +43,7 @@ export function IngredientRow({
   onSubmit,
 }: IngredientRowProps): ReactNode {
   const locale = useLocale();
+  const showsSymbol = useWindowDimensions().width >= MIN_WIDTH_FOR_SYMBOL;
   const { row, parsedDose } = ingredient;
   const nutrient = getNutrient(row.nutrientId);
   const error =
@@ -59,7 +63,7 @@ export function IngredientRow({
     <Column gap="sm" testID={`ingredient-row-${nutrient.id}`} style={styles.row}>
       <Row wrap gap="xs" style={styles.controls}>
         <Row gap="xs" style={styles.nutrient}>
-          <NutrientSymbol nutrient={nutrient} small />
+          {showsSymbol && <NutrientSymbol nutrient={nutrient} small />}
           <Column fill>
             <NutrientSelect
               inline
@@ -105,7 +109,7 @@ export function IngredientRow({
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   controls: { justifyContent: 'flex-end' },
-  nutrient: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  nutrient: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   amount: { gap: 0, marginEnd: -spacing.md },
   input: { width: 136 },
 });
