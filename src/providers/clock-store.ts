@@ -3,6 +3,7 @@ import { shallow } from 'zustand/shallow';
 
 import type { LocaleSettings } from '@/domain/locale';
 import { toDayKey, type DayKey } from '@/domain/time/days';
+import { trackTimeZone } from '@/domain/time/time-zone';
 import type { Device } from '@/services/ports/device';
 
 interface ClockState {
@@ -17,11 +18,13 @@ export type ClockStore = StoreApi<ClockState>;
 
 export function createClockStore(device: Device): ClockStore {
   function readClock(): Omit<ClockState, 'refreshClock'> {
+    const timeZone = device.getTimeZone();
+    trackTimeZone(timeZone);
     const now = device.getNow();
     return {
       now,
       today: toDayKey(now),
-      timeZone: device.getTimeZone(),
+      timeZone,
       locale: device.getLocale(),
     };
   }

@@ -1,3 +1,5 @@
+import { MILLISECONDS_PER_DAY, toWallClock } from './time-zone';
+
 /** A local calendar day as YYYY-MM-DD. Keys sort chronologically as strings. */
 export type DayKey = string;
 
@@ -7,8 +9,6 @@ export interface DateParts {
   month: number;
   day: number;
 }
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 export function parseDayKey(dayKey: DayKey): DateParts {
   return {
@@ -29,11 +29,7 @@ export function isValidDayKey(text: string): boolean {
 
 /** Returns the day that contains instant in the current time zone. */
 export function toDayKey(instant: Date): DayKey {
-  return createDayKey({
-    year: instant.getFullYear(),
-    month: instant.getMonth() + 1,
-    day: instant.getDate(),
-  });
+  return toWallClock(instant).slice(0, 10);
 }
 
 export function addDays(dayKey: DayKey, dayCount: number): DayKey {

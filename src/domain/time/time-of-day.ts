@@ -1,4 +1,5 @@
-import { parseDayKey, type DayKey } from './days';
+import type { DayKey } from './days';
+import { fromWallClock, toWallClock } from './time-zone';
 
 /** A local wall-clock time as HH:mm. */
 export type TimeOfDay = string;
@@ -12,12 +13,10 @@ export function parseTimeOfDay(time: TimeOfDay): { hour: number; minute: number 
 }
 
 export function toTimeOfDay(instant: Date): TimeOfDay {
-  return createTimeOfDay(instant.getHours(), instant.getMinutes());
+  return toWallClock(instant).slice(11);
 }
 
-/** Uses the current time zone. A time skipped by a clock change moves forward by the gap. */
+/** Uses the current time zone. */
 export function createInstant(dayKey: DayKey, time: TimeOfDay): Date {
-  const { year, month, day } = parseDayKey(dayKey);
-  const { hour, minute } = parseTimeOfDay(time);
-  return new Date(year, month - 1, day, hour, minute);
+  return fromWallClock(`${dayKey}T${time}`);
 }

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 
 import { toDayKey } from '@/domain/time/days';
+import { trackTimeZone } from '@/domain/time/time-zone';
 import type { Device } from '@/services/ports/device';
 import type { NotificationResponse, ResponseQueue } from '@/services/ports/notification-scheduler';
 
@@ -22,6 +23,8 @@ export function createAndroidResponseQueue(device: Device): ResponseQueue {
     notification,
   }: Notifications.NotificationResponse): void {
     const queueId = device.createUuid();
+    // The zone can have changed while the app was in the background.
+    trackTimeZone(device.getTimeZone());
     // The payload has no tap time, but Android starts the task within seconds of the tap.
     const now = device.getNow();
     responsesByQueueId.set(queueId, {
