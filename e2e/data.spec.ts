@@ -50,7 +50,7 @@ test('backup, Delete all data and restore bring back the same screens', async ({
   await pickBackup(page, backupPath);
   await expect(page.getByTestId('backup-contents')).toContainText('Entries393');
   await pressButton(page, 'Restore');
-  await expect(getSnackbar(page)).toHaveText('Backup restored');
+  await expect(getSnackbar(page)).toContainText('Backup restored');
   expect(await readTabTexts(page)).toEqual(expectedTexts);
 });
 

@@ -50,9 +50,8 @@ test('a restore reports its progress', async () => {
   expect(fractions).toEqual([0.4, 0.8, 1]);
 });
 
-test('a restore schedules the restored reminders', async () => {
+test('a restore on a new phone asks for permission and schedules the reminders', async () => {
   const newApp = createAppServices(await createCoreDependencies());
-  newApp.scheduler.setPermission('granted');
   await newApp.restoreBackupText(await app.exportBackupText());
   const identifiers = newApp.scheduler
     .getState()

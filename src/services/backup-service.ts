@@ -121,6 +121,10 @@ export function createBackupService(
         commitChange(CHANGE_TOPICS, (connection) => replaceAllData(connection, backup, onProgress)),
       );
       await reminders.resetNotifications();
+      // A restore on a new phone skips onboarding, where the permission is normally requested.
+      if (backup.reminders.some(({ enabled }) => enabled)) {
+        await reminders.requestPermission().catch(device.reportError);
+      }
     },
   };
 }

@@ -45,7 +45,12 @@ export function RestoreDialog({ backup, onClose }: { backup: Backup; onClose(): 
   async function restoreBackup(): Promise<void> {
     setProgress(0);
     await services.backup.restoreBackup(backup, setProgress).finally(() => setProgress(null));
-    showMessage('Backup restored');
+    const { state } = await services.health.loadStatus();
+    showMessage(
+      state === 'off'
+        ? 'Backup restored. Health sync is off; you can turn it on in Settings.'
+        : 'Backup restored',
+    );
     onClose();
   }
 
