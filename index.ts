@@ -15,6 +15,6 @@ const services = createServices({
 });
 
 // At module scope, because a headless run for a notification action mounts no component.
-services.reminders.startResponseHandling(services.health.syncDueEntries);
+services.reminders.startResponseHandling(services.health.waitUntilIdle);
 
 registerRootComponent(createApp(services));

@@ -28,7 +28,7 @@ const services = createServices({
   scheduler,
   files: browserFileAccess,
 });
-services.reminders.startResponseHandling(services.health.syncDueEntries);
+services.reminders.startResponseHandling(services.health.waitUntilIdle);
 
 const App = isAppClosed ? null : createApp(services);
 

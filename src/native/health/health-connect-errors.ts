@@ -22,6 +22,6 @@ export async function callHealthConnect<Result>(call: () => Promise<Result>): Pr
     return await call();
   } catch (error) {
     if (error instanceof HealthStoreError) throw error;
-    throw new HealthStoreError(getFailureReason(error), String(error));
+    throw new HealthStoreError(getFailureReason(error), String(error), error);
   }
 }

@@ -27,6 +27,6 @@ export async function callHealthKit<Result>(call: () => Promise<Result>): Promis
   try {
     return await call();
   } catch (error) {
-    throw new HealthStoreError(getFailureReason(parseErrorCode(error)), String(error));
+    throw new HealthStoreError(getFailureReason(parseErrorCode(error)), String(error), error);
   }
 }

@@ -77,9 +77,11 @@ export async function writePendingEntries(pass: SyncPass): Promise<boolean> {
   const isComplete = await writeEntriesSince(pass, startAt, now);
   const nextScanStart = isComplete ? editableStart : startAt;
   if (nextScanStart !== scanStart) {
-    await database.runTransaction((connection) =>
-      upsertScanStart(connection, writableNutrientIds, nextScanStart),
-    );
+    await database.runTransaction(async (connection) => {
+      // An entry committed since the last page was read has not been scanned.
+      if (nextScanStart > scanStart && pass.isInterrupted()) return;
+      await upsertScanStart(connection, writableNutrientIds, nextScanStart);
+    });
   }
   return isComplete;
 }

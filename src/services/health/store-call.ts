@@ -4,7 +4,7 @@ import { HealthStoreError, type HealthFailureReason } from '../ports/health-stor
 export type StoreOutcome<Value> =
   { isSuccess: true; value: Value } | { isSuccess: false; reason: HealthFailureReason };
 
-/** Never rejects. An error other than HealthStoreError is unexpected, so it is also reported. */
+/** Never rejects. Reports an unexpected error, and the native cause of any failure but a denial. */
 export async function callStore<Value>(
   device: Device,
   call: () => Promise<Value>,
@@ -12,7 +12,10 @@ export async function callStore<Value>(
   try {
     return { isSuccess: true, value: await call() };
   } catch (error) {
-    if (error instanceof HealthStoreError) return { isSuccess: false, reason: error.reason };
+    if (error instanceof HealthStoreError) {
+      if (error.cause && error.reason !== 'denied') device.reportError(error.cause);
+      return { isSuccess: false, reason: error.reason };
+    }
     device.reportError(error);
     return { isSuccess: false, reason: 'unavailable' };
   }

@@ -12,8 +12,8 @@ export class HealthStoreError extends Error {
   override name = 'HealthStoreError';
   readonly reason: HealthFailureReason;
 
-  constructor(reason: HealthFailureReason, message: string) {
-    super(message);
+  constructor(reason: HealthFailureReason, message: string, cause?: unknown) {
+    super(message, { cause });
     this.reason = reason;
   }
 }

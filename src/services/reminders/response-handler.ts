@@ -5,6 +5,7 @@ import {
   isTargetDeleted,
   type Reminder,
 } from '@/domain/reminders/reminder';
+import { lowerScanStart } from '@/storage/health-metadata';
 import { hasReceipt, insertReceipt } from '@/storage/receipt-table';
 import { selectReminder, updateReminderEnabled } from '@/storage/reminder-table';
 import { deleteSnoozes, upsertSnooze } from '@/storage/snooze-table';
@@ -48,6 +49,8 @@ export function createResponseHandler(
     const subject = getLogSubject(reminder);
     if (!subject) return;
     await intake.insertLog(connection, subject, { dayKey, takenAt: respondedAt }, 'notification');
+    // A tap can be handled weeks late, which is further back than a sync pass normally scans.
+    await lowerScanStart(connection, respondedAt);
     await deleteSnoozes(connection, [reminder.id]);
   }
 
