@@ -45,6 +45,14 @@ test('today follows a return to the foreground', async ({ page }) => {
   await expect(getViewedDay(page)).toHaveText('TodaySunday, Jan 10');
 });
 
+test('a past day is left when the app returns on a later day', async ({ page }) => {
+  await completeOnboarding(page);
+  await stepBack(page, 2);
+  await page.clock.setSystemTime('2027-01-08T08:00:00-08:00');
+  await returnToForeground(page);
+  await expect(getViewedDay(page)).toHaveText('TodayFriday, Jan 8');
+});
+
 test('a time typed before midnight is saved on the day it was typed for', async ({ page }) => {
   await completeOnboarding(page);
   await pressButton(page, 'Log Vitamin C');

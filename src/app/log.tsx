@@ -10,7 +10,7 @@ export default function QuickLogRoute(): ReactNode {
   const { dayKey = '' } = useLocalSearchParams<{ dayKey?: string }>();
   return (
     <QuickLogSheet
-      key={nutrient?.id}
+      key={`${nutrient?.id} ${dayKey}`}
       fixedNutrient={nutrient}
       dayKey={isValidDayKey(dayKey) ? dayKey : undefined}
     />

@@ -12,6 +12,7 @@ export function useAppLifecycle(): void {
 
   useEffect(() => {
     const { device, files, health, reminders } = services;
+    let lastActiveDay = clockStore.getState().today;
     let timer: ReturnType<typeof setTimeout>;
 
     function refreshViewedWeek(): void {
@@ -44,7 +45,14 @@ export function useAppLifecycle(): void {
     handleAppActive();
 
     const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') handleAppActive();
+      if (state === 'active') {
+        handleAppActive();
+        // Without this, a day chosen last week would still receive one-tap logs.
+        if (clockStore.getState().today !== lastActiveDay)
+          dayStore.getState().selectToday().catch(device.reportError);
+      }
+      // iOS passes through 'inactive' on its way back, when the clock may have ticked already.
+      if (state !== 'inactive') lastActiveDay = clockStore.getState().today;
     });
     const unsubscribeFromDay = dayStore.subscribe((current, previous) => {
       if (current.viewedDay !== previous.viewedDay) refreshViewedWeek();

@@ -7,7 +7,7 @@ import { createTimeDraft, parseTimeDraft, type TimeDraft } from '@/domain/time/t
 import { toTimeOfDay } from '@/domain/time/time-of-day';
 import { requireValid } from '@/domain/validation';
 
-import { useLocale, useNow } from './use-clock';
+import { useLocale, useNow, useToday } from './use-clock';
 import { useServices } from './use-services';
 
 interface QuickLogTime {
@@ -18,12 +18,14 @@ interface QuickLogTime {
   getEntryTime(): EntryTime;
 }
 
-/** Follows the clock and defaultDay until the time is edited, which fixes both across midnight. */
-export function useQuickLogTime(defaultDay: DayKey): QuickLogTime {
+/** A sheet opened for today follows the clock across midnight, until its time is edited. */
+export function useQuickLogTime(initialDay: DayKey): QuickLogTime {
   const { device } = useServices();
+  const today = useToday();
+  const [pastDay] = useState(initialDay === today ? null : initialDay);
   const currentDraft = createTimeDraft(toTimeOfDay(useNow()), useLocale());
   const [edited, setEdited] = useState<{ dayKey: DayKey; draft: TimeDraft } | null>(null);
-  const { dayKey, draft } = edited ?? { dayKey: defaultDay, draft: currentDraft };
+  const { dayKey, draft } = edited ?? { dayKey: pastDay ?? today, draft: currentDraft };
   const time = parseTimeDraft(draft);
   return {
     dayKey,
