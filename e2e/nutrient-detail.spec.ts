@@ -43,6 +43,7 @@ test.describe('with a weekly dose of 50,000 IU of vitamin D', () => {
     await pressButton(page, /^Edit 1,250 mcg/);
     await selectOption(page, 'Day', 'Mon, Jan 4');
     await saveAndClose(page);
+    await expect(page.getByTestId('snackbar')).toHaveText('Saved for Monday, Jan 4');
     await expect(page.getByText('No vitamin D logged today.')).toBeVisible();
     await pressButton(page, /^Monday, Jan 4: 1,250 of 15 mcg/);
     await expect(getEntryRows(page)).toHaveCount(1);

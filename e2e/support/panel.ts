@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { getButton, pressButton, selectOption } from './app';
 
-export const getPanel = (page) => page.getByRole('complementary', { name: 'Dev panel' });
+const getPanel = (page) => page.getByRole('complementary', { name: 'Dev panel' });
 export const returnToForeground = (page) => pressButton(page, 'Return to foreground');
 
 /** Runs action with the panel unfolded, at any window width. */

@@ -171,9 +171,8 @@ describe('shared and picked files on Android', () => {
     expect([...fileContents]).toEqual([[PICKED_URIS.android, BACKUP_TEXT]]);
   });
 
-  it.each([0, null])('does not read a document whose size is reported as %s', async (size) => {
+  it.each([0, null])('refuses a document whose size is reported as %s', async (size) => {
     jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(size);
-    const pickedFile = await pickBackup();
-    expect(await pickedFile.readText()).toBe('');
+    await expect(pickBackup()).rejects.toThrow('not on this phone yet');
   });
 });

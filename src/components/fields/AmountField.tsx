@@ -1,11 +1,13 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 
 import { Column, TextField } from '@/design-system';
 import { formatAmount } from '@/domain/amounts/number-format';
 import { useLocale } from '@/hooks/use-clock';
 
 import { AmountOptions, type AmountControlProps } from './AmountOptions';
+
+const IS_WEB = Platform.OS === 'web';
 
 interface AmountFieldProps extends AmountControlProps {
   focusOnMount?: boolean;
@@ -22,8 +24,8 @@ export function AmountField({
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
-    if (!focusOnMount) return;
-    // One frame later than autoFocus, so that the sheet first records where to return the focus.
+    if (!focusOnMount || !IS_WEB) return;
+    // One frame later than autoFocus, so that the web Modal first records where to return the focus.
     const frame = requestAnimationFrame(() => inputRef.current?.focus());
     return () => cancelAnimationFrame(frame);
   }, [focusOnMount]);
@@ -33,6 +35,7 @@ export function AmountField({
     <Column gap="sm">
       <TextField
         ref={inputRef}
+        autoFocus={focusOnMount && !IS_WEB}
         accessibleName="Amount"
         accessibilityHint={`In ${draft.unit}`}
         variant="display"

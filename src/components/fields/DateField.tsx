@@ -56,7 +56,7 @@ export function DateField({ draft, errorMessage, onChange, onSubmit }: DateField
                 variant="title"
                 inputMode="numeric"
                 textAlign="center"
-                selectTextOnFocus={draft[partName] !== ''}
+                selectTextOnFocus
                 placeholder={placeholder}
                 value={draft[partName]}
                 isInvalid={Boolean(errorMessage)}

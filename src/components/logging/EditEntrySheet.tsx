@@ -10,10 +10,10 @@ import { calculateProgress } from '@/domain/intake/progress';
 import { getInlineName, getNutrient } from '@/domain/nutrients';
 import { useLocale } from '@/hooks/use-clock';
 import { useCloseScreen } from '@/hooks/use-close-screen';
+import { useEntryActions } from '@/hooks/use-entry-actions';
 import { useEntryTimeEditor } from '@/hooks/use-entry-time-editor';
 import { useDaySnapshot } from '@/hooks/use-intake-queries';
 import { useTarget } from '@/hooks/use-profile';
-import { useServices } from '@/hooks/use-services';
 import { useSubmission } from '@/hooks/use-submission';
 
 import { EntryTimeFields } from './EntryTimeFields';
@@ -21,7 +21,7 @@ import { SaveFooter } from './SaveFooter';
 
 export function EditEntrySheet({ entry }: { entry: IntakeEntry }): ReactNode {
   const nutrient = getNutrient(entry.nutrientId);
-  const { intake } = useServices();
+  const { editEntry } = useEntryActions();
   const locale = useLocale();
   const closeScreen = useCloseScreen();
   const { errorMessage, submit } = useSubmission();
@@ -45,7 +45,7 @@ export function EditEntrySheet({ entry }: { entry: IntakeEntry }): ReactNode {
   function saveEntry(): void {
     if (!canSave) return;
     submit(async () => {
-      await intake.editEntry(entry.id, { dose, time: timeEditor.editedTime });
+      await editEntry(entry, { dose, time: timeEditor.editedTime });
       closeScreen();
     });
   }

@@ -6,24 +6,21 @@ import type { LogItem } from '@/domain/intake/day-log';
 import type { EntryTime } from '@/domain/intake/entry';
 import { formatCount } from '@/domain/text';
 import { useCloseScreen } from '@/hooks/use-close-screen';
+import { useEntryActions } from '@/hooks/use-entry-actions';
 import { useEntryTimeEditor } from '@/hooks/use-entry-time-editor';
-import { useServices } from '@/hooks/use-services';
 import { useSubmission } from '@/hooks/use-submission';
 
 import { EntryTimeFields } from './EntryTimeFields';
 
 export function MoveLogSheet({ item }: { item: LogItem }): ReactNode {
-  const { intake } = useServices();
+  const { moveEntries } = useEntryActions();
   const closeScreen = useCloseScreen();
   const { errorMessage, submit } = useSubmission();
   const timeEditor = useEntryTimeEditor(item);
   const { editedTime } = timeEditor;
 
   async function moveLog(time: EntryTime): Promise<void> {
-    await intake.moveEntries(
-      item.entries.map(({ id }) => id),
-      time,
-    );
+    await moveEntries(item.entries, time);
     closeScreen();
   }
 

@@ -79,7 +79,7 @@ export function IngredientRow({
             accessibleName={`${nutrient.name} amount`}
             accessibilityHint={`In ${row.dose.unit}`}
             inputMode="decimal"
-            textAlign="right"
+
             returnKeyType={isLast ? 'done' : 'next'}
             submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
             value={row.dose.text}

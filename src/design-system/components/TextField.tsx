@@ -103,6 +103,8 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    // Android's font padding differs by weight, and a height change would select the text again.
+    includeFontPadding: false,
     minHeight: size.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { MAX_AMOUNT, MAX_DECIMAL_COUNT } from './amount';
 
-export const NOT_POSITIVE_MESSAGE = 'Enter an amount above 0';
 export const TOO_PRECISE_MESSAGE = `Use at most ${MAX_DECIMAL_COUNT} decimals`;
 
 export function hasValidPrecision(value: number): boolean {
@@ -12,6 +11,6 @@ export function hasValidPrecision(value: number): boolean {
 /** An amount in a nutrient's fixed unit. */
 export const amountSchema = z
   .number()
-  .positive(NOT_POSITIVE_MESSAGE)
+  .positive('Enter an amount above 0')
   .max(MAX_AMOUNT, `Enter ${MAX_AMOUNT} or less`)
   .refine(hasValidPrecision, TOO_PRECISE_MESSAGE);

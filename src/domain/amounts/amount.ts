@@ -5,7 +5,7 @@ const SCALE = 1000;
 export const MAX_AMOUNT = 100_000;
 export const MAX_DECIMAL_COUNT = 3;
 
-export function toThousandths(amount: number): number {
+function toThousandths(amount: number): number {
   return Math.round(amount * SCALE);
 }
 

@@ -1,9 +1,9 @@
 import { formatDose } from '../amounts/dose-format';
-import { formatNumber } from '../amounts/number-format';
 import type { LocaleSettings } from '../locale';
 import { getInlineName, getNutrient } from '../nutrients';
 import { listLoggedDoses, type NutrientDose, type Supplement } from '../supplements/supplement';
-import { formatCount, formatList, selectPlural } from '../text';
+import { formatServings } from '../supplements/supplement-format';
+import { formatCount, formatList } from '../text';
 import type { NotificationContent } from './notification';
 import { getReminderDose, type Reminder } from './reminder';
 
@@ -21,7 +21,7 @@ function createSupplementContent(
 ): NotificationContent {
   const { name, servingsPerLog } = supplement;
   const doses = listLoggedDoses(supplement);
-  const servingsText = `${formatNumber(servingsPerLog, locale)} ${selectPlural(servingsPerLog, 'serving')}`;
+  const servingsText = formatServings(servingsPerLog, locale);
   const dosesText =
     doses.length > MAX_LISTED_DOSE_COUNT
       ? formatCount(doses.length, 'ingredient')

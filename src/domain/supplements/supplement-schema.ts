@@ -13,7 +13,7 @@ import {
 import type { IngredientInput, SupplementInput } from './supplement';
 
 const MAX_NAME_LENGTH = 60;
-export const MAX_SERVINGS = 100;
+const MAX_SERVINGS = 100;
 export const NO_INGREDIENTS_MESSAGE = 'Add at least one ingredient';
 
 export const supplementNameSchema = z

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { UserError } from '@/domain/user-error';
 import type { FileAccess, PickedFile } from '@/services/ports/file-access';
 
 const ROOT_DIRECTORY_NAME = 'TemporaryFiles';
@@ -32,7 +33,10 @@ function tryDeleteDirectory(directory: Directory): void {
 function wrapPickedOriginal(file: File): PickedFile {
   const sizeBytes = file.size ?? 0;
   // A document provider also reports 0 for an unknown size, so that read would be unbounded.
-  return { sizeBytes, readText: async () => (sizeBytes > 0 ? file.text() : '') };
+  if (sizeBytes === 0) {
+    throw new UserError('That file is empty, or not on this phone yet. Download it and try again.');
+  }
+  return { sizeBytes, readText: () => file.text() };
 }
 
 /** The iOS picker returns a copy in the app's tmp directory, outside deleteTemporaryFiles' scope. */
