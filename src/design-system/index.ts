@@ -20,6 +20,7 @@ export { SegmentedControl, type Option } from './components/SegmentedControl';
 export { Select } from './components/Select';
 export { SheetPanel, type SheetProps } from './components/SheetPanel';
 export { Snackbar } from './components/Snackbar';
+export { blockNextTap, TapBlocker } from './components/TapBlocker';
 export { Caption, Text } from './components/Text';
 export { TextField, type TextFieldProps } from './components/TextField';
 export { Toggle } from './components/Toggle';

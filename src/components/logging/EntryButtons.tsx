@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openLogEditor } from '@/components/shared/routes';
-import { IconButton, spacing } from '@/design-system';
+import { blockNextTap, IconButton, spacing } from '@/design-system';
 import type { LogItem } from '@/domain/intake/day-log';
 import { useEntryActions } from '@/hooks/use-entry-actions';
 
@@ -28,7 +28,10 @@ export function EntryButtons({
       <IconButton
         icon="delete"
         accessibleName={`Delete ${description}`}
-        onPress={() => deleteEntries(item.entries, description)}
+        onPress={() => {
+          blockNextTap();
+          deleteEntries(item.entries, description);
+        }}
       />
     </View>
   );

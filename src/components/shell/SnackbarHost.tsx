@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Snackbar } from '@/design-system';
+import { blockNextTap, Snackbar } from '@/design-system';
 import { useSnackbar, useSnackbarMessage } from '@/hooks/use-snackbar';
 
 /** Each screen hosts the snackbar itself, so that it sits above that screen's footer or tab bar. */
@@ -15,6 +15,7 @@ export function SnackbarHost(): ReactNode {
   const action = undo && {
     label: 'Undo',
     onPress() {
+      blockNextTap();
       dismissMessage();
       runAction(undo, 'Could not undo that.');
     },

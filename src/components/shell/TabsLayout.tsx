@@ -3,7 +3,16 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openQuickLog } from '@/components/shared/routes';
-import { Icon, radius, size, spacing, Text, Touchable, useTheme } from '@/design-system';
+import {
+  Icon,
+  radius,
+  size,
+  spacing,
+  TapBlocker,
+  Text,
+  Touchable,
+  useTheme,
+} from '@/design-system';
 import { toDayKey } from '@/domain/time/days';
 import { useServices } from '@/hooks/use-services';
 
@@ -59,6 +68,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           );
         })}
       </View>
+      <TapBlocker isTransient={false} />
     </View>
   );
 }

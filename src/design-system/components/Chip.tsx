@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  compact: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  compact: { paddingHorizontal: 0 },
 });

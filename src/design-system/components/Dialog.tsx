@@ -5,6 +5,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { radius, spacing } from '../tokens/primitives';
 import { Button } from './Button';
 import { Row } from './Layout';
+import { TapBlocker } from './TapBlocker';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -70,6 +71,7 @@ export function Dialog({
             />
           </Row>
         </ScrollView>
+        <TapBlocker key={title} />
       </View>
     </Modal>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, spacing } from '../tokens/primitives';
 import type { ColorRole } from '../tokens/semantic';
@@ -32,11 +32,12 @@ export function ListRow({
   flush,
   testID,
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap="md" style={!flush && styles.row} testID={testID}>
       {leading}
       <Row fill wrap>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: `${Math.min(50 * fontScale, 75)}%` }]}>
           <Text variant="label" color={titleColor}>
             {title}
           </Text>
@@ -64,5 +65,5 @@ export function LinkRow({ onPress, testID, ...rowProps }: LinkRowProps): ReactNo
 
 const styles = StyleSheet.create({
   row: { minHeight: size.largeControl, paddingVertical: spacing.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/ThemeProvider';
 import { size, spacing } from '../tokens/primitives';
+import { TapBlocker } from './TapBlocker';
 
 export interface ScreenProps {
   header?: ReactNode;
@@ -36,6 +37,7 @@ export function Screen({ header, children, footer, overlay, hasTabBar }: ScreenP
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
+      <TapBlocker isTransient={!hasTabBar} />
     </View>
   );
 }

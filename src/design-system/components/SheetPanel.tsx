@@ -14,6 +14,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { duration, radius, size, spacing } from '../tokens/primitives';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { TapBlocker } from './TapBlocker';
 import { Caption, Text } from './Text';
 
 const ENTRANCE_OFFSET = 240;
@@ -100,6 +101,7 @@ export function SheetPanel({
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
+      <TapBlocker />
     </KeyboardAvoidingView>
   );
 }

@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 
 // The bar can appear under the finger, where the second tap of a double tap would press its action.
 const ACTIVATION_DELAY_MS = 300;
+const MAX_FONT_SCALE = 1.5;
 
 interface SnackbarProps {
   message: string;
@@ -33,12 +34,12 @@ export function Snackbar({ message, action }: SnackbarProps): ReactNode {
       testID="snackbar"
       style={[styles.bar, { backgroundColor: colors.text, transform: [{ translateY }] }]}
     >
-      <Text color="inverseText" style={styles.message}>
+      <Text color="inverseText" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
       {action && (
         <Touchable onPress={action.onPress} style={[styles.action, !isActive && styles.inactive]}>
-          <Text variant="label" color="inverseText">
+          <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} color="inverseText">
             {action.label}
           </Text>
         </Touchable>
@@ -54,7 +55,7 @@ const styles = StyleSheet.create({
     minHeight: size.largeControl,
     borderRadius: radius.button,
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  message: { flex: 1, minWidth: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
   inactive: { pointerEvents: 'none' },
 });

@@ -69,6 +69,7 @@ export function TextField({
         style={[
           styles.input,
           suffix !== undefined && styles.inputBeforeSuffix,
+          textAlign === 'center' && styles.centeredInput,
           // A placeholder is set in the regular weight, so that it does not look like a value.
           {
             fontFamily: inputProps.value ? fontFamily : textVariants.body.fontFamily,
@@ -112,6 +113,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  centeredInput: { paddingHorizontal: 0 },
   inputBeforeSuffix: { paddingEnd: spacing.xs },
-  suffix: { maxWidth: '52%', paddingEnd: spacing.md, textAlign: 'right' },
+  suffix: { paddingEnd: spacing.md },
 });

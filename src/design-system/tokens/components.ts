@@ -32,6 +32,7 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.3,
   heading: 1.5,
+  badge: 1.4,
   symbol: 1.2,
   axis: 1.1,
 };
