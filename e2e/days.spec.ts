@@ -14,6 +14,8 @@ import { returnToForeground } from './support/panel';
 const getViewedDay = (page) => page.getByTestId('viewed-day');
 
 async function stepBack(page, stepCount) {
+  // Hovering waits until the button receives taps; forcing then presses it even when disabled.
+  await getButton(page, 'Previous day').hover();
   for (let index = 0; index < stepCount; index += 1)
     await getButton(page, 'Previous day').click({ force: true });
 }
@@ -89,6 +91,12 @@ test.describe('flying west over midnight', () => {
 
   test('today moves back a day', async ({ page }) => {
     await expect(getViewedDay(page)).toHaveText('TodayThursday, Jan 7');
+  });
+
+  test('the Dashboard names what was already logged for the later day', async ({ page }) => {
+    await expect(page.getByRole('main')).toContainText(
+      'Already logged for Friday, Jan 8Before your date moved back, you logged Vitamin C.',
+    );
   });
 
   test('an entry keeps the day it was logged for', async ({ page }) => {

@@ -85,3 +85,14 @@ test('the folate limit shows in both of its units', async ({ page }) => {
   await openNutrientDetail(page, 'folate');
   await expect(page.getByTestId('limit-section')).toContainText('1,700 mcg (1,000 mcg folic acid)');
 });
+
+test('the gauge says how much counts toward the limit when that is not the total', async ({
+  page,
+}) => {
+  await completeOnboarding(page);
+  await logNutrient(page, 'Vitamin E', '600', { options: ['Synthetic (dl-alpha)'] });
+  await openNutrientDetail(page, 'vitamin-e');
+  await expect(page.getByTestId('day-total-card')).toContainText(
+    '1,200 mg counts toward the limit.',
+  );
+});

@@ -8,6 +8,8 @@ const README_SCREENSHOTS = [
   'quick-log-dark',
 ];
 const PANEL_TOGGLE_HEIGHT = 24;
+// Lets secondary queries and health sync finish.
+const SETTLE_DELAY_MS = 400;
 const WINDOW_SIZES = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
@@ -27,6 +29,7 @@ for (const { width, height } of WINDOW_SIZES) {
       for (const [tourName, visitScreens] of Object.entries(SCREEN_TOURS)) {
         test(tourName, ({ page }) =>
           runScreenTour(page, visitScreens, async (screenName, currentPage) => {
+            await currentPage.waitForTimeout(SETTLE_DELAY_MS);
             const name = `${screenName}-${colorScheme}`;
             const clip = { x: 0, y: PANEL_TOGGLE_HEIGHT, width, height };
             await currentPage.screenshot({ path: `dist/screenshots/${width}/${name}.png`, clip });

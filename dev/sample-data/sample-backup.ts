@@ -101,7 +101,7 @@ export function createSampleBackup(
         updatedAt: timestamp,
       },
     ],
-    supplements: [DAILY_MULTI, ZINC_MAGNESIUM, D3_DROPS],
+    supplements: [DAILY_MULTI, D3_DROPS, ZINC_MAGNESIUM],
     reminders: [
       createReminder('morning', {
         ...defaults,

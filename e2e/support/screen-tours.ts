@@ -69,7 +69,7 @@ async function visitDashboard(page, inspectScreen) {
   await inspectScreen('dashboard-warning', 'above upper limit');
   await pressButton(page, 'Log Vitamin D');
   await pressButton(page, '2,000 IU');
-  await inspectScreen('quick-log', '= 50 mcg');
+  await inspectScreen('quick-log', '2,000 IU = 50 mcg');
   await pressButton(page, 'Close');
   await pressButton(page, /^Day log/);
   await inspectScreen('day-log', '20 ingredients');

@@ -50,6 +50,8 @@ export interface Nutrient {
   sortOrder: number;
   description: string;
   unitQualifier?: string;
+  /** Shown under an amount field while the fixed unit is selected. */
+  unitHint?: string;
   forms?: { form: NutrientForm | null; label: string }[];
   /** Whether a supplement can list this nutrient once per form. */
   allowsRowPerForm?: boolean;

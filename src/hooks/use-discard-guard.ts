@@ -12,7 +12,7 @@ export interface DiscardGuard {
   closeScreen(): void;
 }
 
-/** Blocks every way of leaving the screen while isDirty, including gestures and Android's back. */
+/** While isDirty, asks before the Back button, the iOS gesture or Android's back leaves the screen. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();

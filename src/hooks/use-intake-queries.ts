@@ -1,14 +1,16 @@
 import { useCallback } from 'react';
 
 import type { Dose } from '@/domain/amounts/dose';
-import type { IntakeRecords } from '@/domain/intake/entry';
-import type { DayKey } from '@/domain/time/days';
+import type { IntakeEntry, IntakeRecords } from '@/domain/intake/entry';
+import { addDays, type DayKey } from '@/domain/time/days';
 
+import { useToday } from './use-clock';
 import { useServices } from './use-services';
 import { NO_TOPICS, useStoredQuery } from './use-stored-query';
 
 const RECORD_TOPICS = ['entries', 'externalIntakes', 'syncState'] as const;
 const AMOUNT_TOPICS = ['entries', 'externalIntakes'] as const;
+const PROFILE_TOPICS = ['profile'] as const;
 const EXTERNAL_TOPICS = ['externalIntakes'] as const;
 
 interface LoadedRecords extends IntakeRecords {
@@ -40,4 +42,15 @@ export function useDaySnapshot(dayKey: DayKey): IntakeRecords | undefined {
   const { intake } = useServices();
   const query = useCallback(() => intake.loadRecords(dayKey, dayKey), [intake, dayKey]);
   return useStoredQuery(EXTERNAL_TOPICS, query);
+}
+
+/** Such entries appear only when today moves back or a restore replaces the profile and its data. */
+export function useEntriesAfterToday(): readonly IntakeEntry[] {
+  const { intake } = useServices();
+  const today = useToday();
+  const query = useCallback(
+    () => intake.loadRecords(addDays(today, 1), addDays(today, 2)),
+    [intake, today],
+  );
+  return useStoredQuery(PROFILE_TOPICS, query)?.entries ?? [];
 }

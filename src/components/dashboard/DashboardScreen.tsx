@@ -14,6 +14,7 @@ import { useViewedDay, useViewedDayRecords } from '@/hooks/use-viewed-day';
 import { DateSwitcher } from './DateSwitcher';
 import { DayLogLink } from './DayLogLink';
 import { EmptyDayCard } from './EmptyDayCard';
+import { LaterDayNotice } from './LaterDayNotice';
 import { NutrientRow } from './NutrientRow';
 import { SummaryCard } from './SummaryCard';
 import { SupplementTiles } from './SupplementTiles';
@@ -33,6 +34,7 @@ export function DashboardScreen(): ReactNode {
 
   const header = (
     <Column gap="md" style={styles.header}>
+      <LaterDayNotice />
       <SummaryCard />
       <SupplementTiles />
       <DayLogCard />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LogSupplementButton } from '@/components/supplements/LogSupplementButton';
 import { Caption, Card, Section, spacing, Text } from '@/design-system';
@@ -9,9 +9,12 @@ import { useLocale } from '@/hooks/use-clock';
 import { useSupplements } from '@/hooks/use-supplements';
 import { useViewedDayRecords } from '@/hooks/use-viewed-day';
 
+const MAX_TEXT_WIDTH = 112;
+
 export function SupplementTiles(): ReactNode {
   const supplements = useSupplements();
   const { entries } = useViewedDayRecords();
+  const { fontScale } = useWindowDimensions();
   const locale = useLocale();
   if (supplements.length === 0) return null;
   return (
@@ -26,7 +29,7 @@ export function SupplementTiles(): ReactNode {
           const logStatus = formatLogStatus(listSupplementLogs(entries, supplement.id), locale);
           return (
             <Card key={supplement.id} testID="supplement-tile" style={styles.tile}>
-              <View style={styles.text}>
+              <View style={{ maxWidth: MAX_TEXT_WIDTH * fontScale }}>
                 <Text variant="label" numberOfLines={2}>
                   {supplement.name}
                 </Text>
@@ -52,6 +55,4 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.md,
     paddingVertical: spacing.md,
   },
-  // minWidth fits "Logged 10:00 AM", so that the button stays under the finger after a log.
-  text: { minWidth: 112, maxWidth: 176 },
 });

@@ -2,8 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Platform, type TextInput } from 'react-native';
 
 import { Column, TextField } from '@/design-system';
-import { formatAmount } from '@/domain/amounts/number-format';
-import { useLocale } from '@/hooks/use-clock';
+import { getBaseUnit } from '@/domain/amounts/dose-format';
 
 import { AmountOptions, type AmountControlProps } from './AmountOptions';
 
@@ -19,8 +18,7 @@ export function AmountField({
   onSubmit,
   ...controlProps
 }: AmountFieldProps): ReactNode {
-  const { nutrient, draft, parsed, onChange } = controlProps;
-  const locale = useLocale();
+  const { draft, parsed, onChange } = controlProps;
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
@@ -30,7 +28,6 @@ export function AmountField({
     return () => cancelAnimationFrame(frame);
   }, [focusOnMount]);
 
-  const isConverted = parsed.status === 'valid' && draft.unit !== nutrient.unit;
   return (
     <Column gap="sm">
       <TextField
@@ -42,11 +39,7 @@ export function AmountField({
         inputMode="decimal"
         placeholder="0"
         value={draft.text}
-        suffix={
-          isConverted
-            ? `${draft.unit}\n= ${formatAmount(parsed.dose.amount, nutrient.unit, locale)}`
-            : draft.unit
-        }
+        suffix={getBaseUnit(draft.unit)}
         isInvalid={parsed.status === 'invalid'}
         onChangeText={(text) => onChange({ ...draft, text })}
         onSubmitEditing={onSubmit}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Button, Caption, ErrorMessage, Notice, SegmentedControl } from '@/design-system';
+import { Button, Caption, ErrorMessage, Notice, SegmentedControl, Text } from '@/design-system';
 import { detectUnitSlip, listLabelUnits } from '@/domain/amounts/dose';
 import type { DoseDraft, ParsedDose } from '@/domain/amounts/dose-draft';
-import { formatEditableNumber } from '@/domain/amounts/number-format';
+import { formatTypedAmount } from '@/domain/amounts/dose-format';
+import { formatAmount, formatEditableNumber } from '@/domain/amounts/number-format';
 import type { Nutrient } from '@/domain/nutrients';
 import { useLocale } from '@/hooks/use-clock';
 
@@ -42,6 +43,12 @@ function AmountFeedback({ nutrient, draft, parsed, onChange }: AmountControlProp
   const likelyUnit = detectUnitSlip(nutrient, parsed.dose);
   return (
     <>
+      {draft.unit !== nutrient.unit && (
+        <Text
+          variant="label"
+          color="action"
+        >{`${formatTypedAmount(parsed.dose, locale)} = ${formatAmount(parsed.dose.amount, nutrient.unit, locale)}`}</Text>
+      )}
       {valueText !== draft.text.trim().replace(/[.,]$/, '') && (
         <Caption>{`Read as ${valueText} ${draft.unit}`}</Caption>
       )}
@@ -81,6 +88,9 @@ export function AmountOptions(props: AmountControlProps): ReactNode {
           value={draft.unit}
           onChange={(unit) => onChange({ ...draft, unit })}
         />
+      )}
+      {nutrient.unitHint !== undefined && draft.unit === nutrient.unit && (
+        <Caption>{nutrient.unitHint}</Caption>
       )}
       {formOptions && (
         <SegmentedControl

@@ -28,6 +28,8 @@ const STATE_ICONS: Record<HealthSyncState, { name: IconName; color?: ColorRole }
   upToDate: { name: 'selected', color: 'success' },
 };
 
+const NO_ACCESS_STATES: HealthSyncState[] = ['off', 'unavailable', 'updateRequired'];
+
 function RemedyButton({
   remedy,
   storeName,
@@ -53,14 +55,16 @@ function RemedyButton({
   );
 }
 
-function ResyncButton(): ReactNode {
+function ResyncButton({ hasAccess }: { hasAccess: boolean }): ReactNode {
   const { health } = useServices();
+  const { showMessage } = useSnackbar();
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function resyncEntries(): Promise<void> {
     setIsSyncing(true);
     await health.resync();
     setIsSyncing(false);
+    if (!hasAccess) showMessage('Nothing can be synced without health access.');
   }
 
   return (
@@ -88,7 +92,7 @@ export function HealthSyncSection(): ReactNode {
           leading={<Icon {...STATE_ICONS[status.state]} />}
           title={title}
           subtitle={detail}
-          trailing={<ResyncButton />}
+          trailing={<ResyncButton hasAccess={!NO_ACCESS_STATES.includes(status.state)} />}
         />
         {remedy && <RemedyButton remedy={remedy} storeName={status.storeName} />}
       </Card>

@@ -7,9 +7,10 @@ import { SnackbarHost } from '@/components/shell/SnackbarHost';
 import { Divider, EmptyState, Icon, ListRow, radius, spacing, useTheme } from '@/design-system';
 import { formatDose } from '@/domain/amounts/dose-format';
 import { groupIntoLogItems, type LogItem } from '@/domain/intake/day-log';
+import { formatEntryTime } from '@/domain/intake/entry-format';
 import { getNutrient } from '@/domain/nutrients';
 import { formatCount } from '@/domain/text';
-import { formatDay, formatTimestamp } from '@/domain/time/date-format';
+import { formatDay } from '@/domain/time/date-format';
 import { useLocale } from '@/hooks/use-clock';
 import { useViewedDay, useViewedDayRecords } from '@/hooks/use-viewed-day';
 
@@ -22,7 +23,7 @@ function LogItemRow({ item }: { item: LogItem }): ReactNode {
   const nutrient = getNutrient(firstEntry.nutrientId);
   const isGroup = firstEntry.logGroupId !== null;
   const title = (isGroup && item.supplementName) || nutrient.name;
-  const timeText = formatTimestamp(item.takenAt, locale);
+  const timeText = formatEntryTime(item, locale);
   const contentText = isGroup
     ? formatCount(item.entries.length, 'ingredient')
     : formatDose(nutrient, firstEntry, locale);

@@ -6,9 +6,8 @@ import { Badge, Icon, ListRow } from '@/design-system';
 import { formatDose } from '@/domain/amounts/dose-format';
 import { formatAmount } from '@/domain/amounts/number-format';
 import type { ExternalIntake, IntakeEntry } from '@/domain/intake/entry';
-import { formatEntrySource } from '@/domain/intake/entry-format';
+import { formatEntrySource, formatEntryTime } from '@/domain/intake/entry-format';
 import { getNutrient } from '@/domain/nutrients';
-import { formatTimestamp } from '@/domain/time/date-format';
 import { useLocale } from '@/hooks/use-clock';
 
 interface OwnEntryRowProps {
@@ -20,7 +19,7 @@ interface OwnEntryRowProps {
 export function OwnEntryRow({ entry, isEditable, canWriteSample }: OwnEntryRowProps): ReactNode {
   const locale = useLocale();
   const doseText = formatDose(getNutrient(entry.nutrientId), entry, locale);
-  const timeText = formatTimestamp(entry.takenAt, locale);
+  const timeText = formatEntryTime(entry, locale);
   return (
     <ListRow
       testID="entry-row"

@@ -5,6 +5,7 @@ import { openReminderEditor } from '@/components/shared/routes';
 import { Caption, Card, Row, Text, Toggle, Touchable } from '@/design-system';
 import { isTargetDeleted, type Reminder } from '@/domain/reminders/reminder';
 import { formatReminderSchedule, formatReminderTarget } from '@/domain/reminders/reminder-format';
+import { hasElapsed } from '@/domain/reminders/trigger';
 import { formatTime } from '@/domain/time/date-format';
 import { useLocale, useNow } from '@/hooks/use-clock';
 import { useServices } from '@/hooks/use-services';
@@ -15,10 +16,17 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
   const { reminders } = useServices();
   const { runAction } = useSnackbar();
   const supplements = useSupplements();
+  const now = useNow();
   const locale = useLocale();
   const timeText = formatTime(reminder.time, locale);
   const targetText = formatReminderTarget(reminder, supplements, locale);
-  const scheduleText = formatReminderSchedule(reminder, supplements, useNow(), locale);
+  const scheduleText = formatReminderSchedule(reminder, supplements, now, locale);
+
+  function setEnabled(enabled: boolean): void {
+    if (enabled && hasElapsed(reminder, now)) openReminderEditor(reminder.id);
+    else runAction(() => reminders.setReminderEnabled(reminder.id, enabled));
+  }
+
   return (
     <Card testID="reminder-card">
       <Row gap="md">
@@ -37,9 +45,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
           accessibleName={`${targetText} at ${timeText}`}
           checked={reminder.enabled}
           disabled={isTargetDeleted(reminder, supplements)}
-          onChange={(enabled) =>
-            runAction(() => reminders.setReminderEnabled(reminder.id, enabled))
-          }
+          onChange={setEnabled}
         />
       </Row>
     </Card>

@@ -11,6 +11,7 @@ import {
   createReminderDraft,
   parseReminderDraft,
 } from '@/domain/reminders/reminder-draft';
+import { formatReminderSchedule } from '@/domain/reminders/reminder-format';
 import { formatTime } from '@/domain/time/date-format';
 import { useLocale, useNow } from '@/hooks/use-clock';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -56,11 +57,11 @@ export function ReminderForm({ reminder, initialTarget }: ReminderFormProps): Re
   function saveReminder(): void {
     if (!input) return revealFirstError();
     submit(async () => {
-      await reminders.saveReminder(input, reminder?.id);
+      const saved = await reminders.saveReminder(input, reminder?.id);
       const isGranted = (await reminders.getPermission()) === 'granted';
       showMessage(
         isGranted
-          ? `Reminder set for ${formatTime(input.time, locale)}`
+          ? `Reminder set for ${formatTime(saved.time, locale)}. ${formatReminderSchedule(saved, supplements, now, locale)}`
           : 'Reminder saved. It starts once you allow notifications.',
       );
       guard.closeScreen();

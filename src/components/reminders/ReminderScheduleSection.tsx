@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DateField } from '@/components/fields/DateField';
 import { TimeField } from '@/components/fields/TimeField';
@@ -13,6 +14,9 @@ const KIND_OPTIONS: readonly Option<ReminderDraft['kind']>[] = [
   { value: 'once', label: 'One time' },
 ];
 
+const MIN_WIDTH_FOR_ONE_ROW = 372;
+const MAX_FONT_SCALE_FOR_ONE_ROW = 1.3;
+
 function WeekdayToggles({
   weekdays,
   onChange,
@@ -21,24 +25,27 @@ function WeekdayToggles({
   onChange(weekdays: number[]): void;
 }): ReactNode {
   const locale = useLocale();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width >= MIN_WIDTH_FOR_ONE_ROW && fontScale <= MAX_FONT_SCALE_FOR_ONE_ROW;
   return (
-    <Row wrap gap="xxs" role="group" aria-label="Days of the week">
+    <Row wrap style={styles.weekdays} role="group" aria-label="Days of the week">
       {WEEKDAYS.map((weekday) => {
         const isSelected = weekdays.includes(weekday);
         return (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            compact
-            label={formatWeekday(weekday, 'weekday', locale)}
-            accessibleName={formatWeekday(weekday, 'weekdayLong', locale)}
-            isSelected={isSelected}
-            onPress={() =>
-              onChange(
-                isSelected ? weekdays.filter((item) => item !== weekday) : [...weekdays, weekday],
-              )
-            }
-          />
+          <View key={weekday} style={fitsOneRow ? styles.rowCell : styles.gridCell}>
+            <Chip
+              role="checkbox"
+              compact
+              label={formatWeekday(weekday, 'weekday', locale)}
+              accessibleName={formatWeekday(weekday, 'weekdayLong', locale)}
+              isSelected={isSelected}
+              onPress={() =>
+                onChange(
+                  isSelected ? weekdays.filter((item) => item !== weekday) : [...weekdays, weekday],
+                )
+              }
+            />
+          </View>
         );
       })}
     </Row>
@@ -92,3 +99,9 @@ export function ReminderScheduleSection({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  weekdays: { gap: 0 },
+  rowCell: { flex: 1, alignItems: 'center' },
+  gridCell: { width: '25%', padding: 2 },
+});

@@ -5,6 +5,7 @@ import { NUTRIENTS } from '@/domain/nutrients';
 
 import { CapsuleRing } from './CapsuleRing';
 
+const MIN_DIAMETER_FOR_TITLE = 220;
 const FULL_FRACTIONS = NUTRIENTS.map(() => 1);
 
 export function BrandMark({
@@ -17,7 +18,10 @@ export function BrandMark({
   return (
     <CapsuleRing diameter={diameter} fractions={FULL_FRACTIONS} accessibleName="Modicum">
       {showsName && (
-        <Text variant="title" maxFontSizeMultiplier={1}>
+        <Text
+          variant={diameter < MIN_DIAMETER_FOR_TITLE ? 'heading' : 'title'}
+          maxFontSizeMultiplier={1}
+        >
           Modicum
         </Text>
       )}

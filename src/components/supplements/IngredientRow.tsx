@@ -4,24 +4,16 @@ import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 import { AmountOptions } from '@/components/fields/AmountOptions';
 import { NutrientSelect } from '@/components/fields/NutrientSelect';
 import { NutrientSymbol } from '@/components/shared/NutrientSymbol';
-import {
-  Caption,
-  Column,
-  ErrorMessage,
-  IconButton,
-  Row,
-  spacing,
-  TextField,
-} from '@/design-system';
+import { Column, ErrorMessage, IconButton, Row, spacing, TextField } from '@/design-system';
 import { createEmptyDoseDraft, type DoseDraft } from '@/domain/amounts/dose-draft';
-import { formatTypedAmount } from '@/domain/amounts/dose-format';
-import { formatAmount } from '@/domain/amounts/number-format';
+import { getBaseUnit } from '@/domain/amounts/dose-format';
 import { getNutrient, type Nutrient } from '@/domain/nutrients';
 import type { IngredientDraft, ParsedIngredient } from '@/domain/supplements/supplement-draft';
-import { useLocale } from '@/hooks/use-clock';
 
 // In a narrower window the symbol would push the amount onto a second line.
 const MIN_WIDTH_FOR_SYMBOL = 390;
+const NAME_WIDTH = 120;
+const INPUT_WIDTH = 136;
 
 interface IngredientRowProps {
   ingredient: ParsedIngredient;
@@ -42,8 +34,7 @@ export function IngredientRow({
   onRemove,
   onSubmit,
 }: IngredientRowProps): ReactNode {
-  const locale = useLocale();
-  const showsSymbol = useWindowDimensions().width >= MIN_WIDTH_FOR_SYMBOL;
+  const { width, fontScale } = useWindowDimensions();
   const { row, parsedDose } = ingredient;
   const nutrient = getNutrient(row.nutrientId);
   const error =
@@ -62,8 +53,8 @@ export function IngredientRow({
   return (
     <Column gap="sm" testID={`ingredient-row-${nutrient.id}`} style={styles.row}>
       <Row wrap gap="xs" style={styles.controls}>
-        <Row gap="xs" style={styles.nutrient}>
-          {showsSymbol && <NutrientSymbol nutrient={nutrient} small />}
+        <Row gap="xs" style={[styles.nutrient, { flexBasis: NAME_WIDTH * fontScale }]}>
+          {width >= MIN_WIDTH_FOR_SYMBOL && <NutrientSymbol nutrient={nutrient} small />}
           <Column fill>
             <NutrientSelect
               inline
@@ -79,15 +70,14 @@ export function IngredientRow({
             accessibleName={`${nutrient.name} amount`}
             accessibilityHint={`In ${row.dose.unit}`}
             inputMode="decimal"
-
             returnKeyType={isLast ? 'done' : 'next'}
             submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
             value={row.dose.text}
-            suffix={row.dose.unit.split(' ')[0]}
+            suffix={getBaseUnit(row.dose.unit)}
             isInvalid={error !== null || parsedDose.status === 'invalid'}
             onChangeText={(text) => changeDose({ ...row.dose, text })}
             onSubmitEditing={onSubmit}
-            style={styles.input}
+            style={{ width: INPUT_WIDTH * Math.min(fontScale, 1.4) }}
           />
           <IconButton icon="close" accessibleName={`Remove ${nutrient.name}`} onPress={onRemove} />
         </Row>
@@ -99,9 +89,6 @@ export function IngredientRow({
         parsed={parsedDose}
         onChange={changeDose}
       />
-      {parsedDose.status === 'valid' && row.dose.unit !== nutrient.unit && (
-        <Caption>{`${formatTypedAmount(parsedDose.dose, locale)} = ${formatAmount(parsedDose.dose.amount, nutrient.unit, locale)}`}</Caption>
-      )}
     </Column>
   );
 }
@@ -109,7 +96,6 @@ export function IngredientRow({
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   controls: { justifyContent: 'flex-end' },
-  nutrient: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  nutrient: { flexGrow: 1, flexShrink: 1 },
   amount: { gap: 0, marginEnd: -spacing.md },
-  input: { width: 136 },
 });

@@ -1,7 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
-import { ErrorMessage, Icon, LinkRow, ListCard, Section, SectionHint } from '@/design-system';
+import {
+  blockNextTap,
+  ErrorMessage,
+  Icon,
+  LinkRow,
+  ListCard,
+  Section,
+  SectionHint,
+} from '@/design-system';
 import { NUTRIENTS, type Nutrient } from '@/domain/nutrients';
 import {
   appendRows,
@@ -29,12 +37,24 @@ export function IngredientSection({
   onChange,
 }: IngredientSectionProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [firstAddedRow, setFirstAddedRow] = useState<IngredientDraft>();
   const rows = ingredients.map(({ row }) => row);
   const availableNutrients = NUTRIENTS.filter((nutrient) => findAvailableDose(rows, nutrient));
 
+  useEffect(() => {
+    if (firstAddedRow) amountInputs.get(firstAddedRow.key)?.focus();
+  }, [firstAddedRow, amountInputs]);
+
+  function removeRow(removedRow: IngredientDraft): void {
+    blockNextTap();
+    onChange(rows.filter((row) => row !== removedRow));
+  }
+
   function addNutrients(nutrients: Nutrient[]): void {
     setIsPickerOpen(false);
-    onChange(appendRows(rows, nutrients));
+    const nextRows = appendRows(rows, nutrients);
+    onChange(nextRows);
+    setFirstAddedRow(nextRows[rows.length]);
   }
 
   function focusRow(index: number): void {
@@ -44,6 +64,9 @@ export function IngredientSection({
 
   return (
     <Section title="Amount per serving">
+      <SectionHint>
+        Enter the nutrient’s own amount: 65 mg iron, not 325 mg ferrous sulfate.
+      </SectionHint>
       <ListCard>
         {ingredients.map((ingredient, index) => (
           <IngredientRow
@@ -55,7 +78,7 @@ export function IngredientSection({
             onChange={(changedRow) =>
               onChange(rows.map((row) => (row.key === changedRow.key ? changedRow : row)))
             }
-            onRemove={() => onChange(rows.filter((row) => row !== ingredient.row))}
+            onRemove={() => removeRow(ingredient.row)}
             onSubmit={() => focusRow(index + 1)}
           />
         ))}
@@ -69,9 +92,7 @@ export function IngredientSection({
         )}
       </ListCard>
       <ErrorMessage message={wasSubmitted && rows.length === 0 ? NO_INGREDIENTS_MESSAGE : null} />
-      <SectionHint>
-        Enter the nutrient’s own amount: 65 mg iron, not 325 mg ferrous sulfate.
-      </SectionHint>
+
       {isPickerOpen && (
         <IngredientPickerSheet nutrients={availableNutrients} onDone={addNutrients} />
       )}

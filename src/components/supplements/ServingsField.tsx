@@ -43,7 +43,7 @@ export function ServingsField({ text, servings, onChange }: ServingsFieldProps):
       <Row wrap spaceBetween>
         <Column style={styles.label}>
           <Text variant="label">Servings per log</Text>
-          <Caption>As the label defines one</Caption>
+          <Caption>How many you take</Caption>
         </Column>
         <Row gap="xs">
           {renderStepButton(-1, 'decrease', 'One serving less')}

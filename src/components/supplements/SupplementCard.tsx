@@ -29,7 +29,9 @@ export function SupplementCard({ supplement, logStatus }: SupplementCardProps): 
           onPress={() => openSupplementEditor(id)}
           style={styles.link}
         >
-          <Text variant="subheading">{name}</Text>
+          <Text variant="subheading" maxFontSizeMultiplier={1.6}>
+            {name}
+          </Text>
           <Caption>{summary}</Caption>
         </Touchable>
         <LogSupplementButton supplement={supplement} isLogged={logStatus !== null} />

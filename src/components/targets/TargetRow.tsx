@@ -21,8 +21,8 @@ function formatSubtitle(
   const abbreviation = BASIS_ABBREVIATIONS[recommendation.basis];
   if (override)
     return `Your target · ${abbreviation} ${formatNumber(recommendation.amount, locale)}`;
-  if (limit) return `${abbreviation} · limit ${formatNumber(limit.amount, locale)}`;
-  return recommendation.basis === 'ai' ? 'Adequate intake' : abbreviation;
+  const basisText = recommendation.basis === 'ai' ? 'Adequate intake' : abbreviation;
+  return limit ? `${basisText} · limit ${formatNumber(limit.amount, locale)}` : basisText;
 }
 
 export function TargetRow({ target }: { target: Target }): ReactNode {
@@ -34,36 +34,33 @@ export function TargetRow({ target }: { target: Target }): ReactNode {
   const subtitle = formatSubtitle(target, locale);
   return (
     <View testID={`target-row-${nutrient.id}`}>
-      <Row wrap style={styles.row}>
-        <Touchable
-          aria-label={`${nutrient.name}, ${amountText}, ${subtitle}`}
-          onPress={() => openTargetEditor(nutrient.id)}
-          style={styles.link}
-        >
-          <ListRow
-            leading={<NutrientSymbol nutrient={nutrient} />}
-            title={nutrient.name}
-            subtitle={subtitle}
-            trailing={
-              <Row gap="xs">
-                <Text variant="label">{amountText}</Text>
-                {!override && <Icon name="next" size={20} />}
-              </Row>
-            }
+      <Touchable
+        aria-label={`${nutrient.name}, ${amountText}, ${subtitle}`}
+        onPress={() => openTargetEditor(nutrient.id)}
+      >
+        <ListRow
+          leading={<NutrientSymbol nutrient={nutrient} />}
+          title={nutrient.name}
+          subtitle={subtitle}
+          trailing={
+            <Row gap="xs">
+              <Text variant="label">{amountText}</Text>
+              <Icon name="next" size={20} />
+            </Row>
+          }
+        />
+      </Touchable>
+      {override && (
+        <View style={styles.resetButton}>
+          <Button
+            label="Reset"
+            accessibleName={`Reset ${nutrient.name}`}
+            variant="plain"
+            compact
+            onPress={() => runAction(() => resetOverride(override))}
           />
-        </Touchable>
-        {override && (
-          <View style={styles.resetButton}>
-            <Button
-              label="Reset"
-              accessibleName={`Reset ${nutrient.name}`}
-              variant="secondary"
-              compact
-              onPress={() => runAction(() => resetOverride(override))}
-            />
-          </View>
-        )}
-      </Row>
+        </View>
+      )}
       {findOutdatedDriAmount(target) !== null && (
         <View style={styles.notice}>
           <DriChangeNotice nutrient={nutrient} />
@@ -74,8 +71,7 @@ export function TargetRow({ target }: { target: Target }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end' },
-  link: { flexGrow: 1, flexShrink: 1, flexBasis: 236 },
-  resetButton: { paddingVertical: spacing.sm },
+  // Overlaps the row's bottom padding, so that the label sits under the amount.
+  resetButton: { alignSelf: 'flex-end', marginTop: -22, marginBottom: -spacing.xs, marginEnd: 10 },
   notice: { paddingBottom: spacing.md },
 });

@@ -1,7 +1,12 @@
 import type { LocaleSettings } from '../locale';
-import type { Nutrient } from '../nutrients';
+import type { LabelUnit, Nutrient } from '../nutrients';
 import type { Dose, TypedAmount } from './dose';
 import { formatAmount } from './number-format';
+
+/** Example: "mcg" for "mcg folic acid". */
+export function getBaseUnit(unit: LabelUnit): string {
+  return unit.replace(/ .*/, '');
+}
 
 /** Example: "5,000 IU beta-carotene". */
 export function formatTypedAmount(typed: TypedAmount, locale: LocaleSettings): string {

@@ -1,8 +1,8 @@
 import { formatNumber } from '../amounts/number-format';
 import type { LogItem } from '../intake/day-log';
+import { formatEntryTime } from '../intake/entry-format';
 import type { LocaleSettings } from '../locale';
 import { selectPlural } from '../text';
-import { formatTimestamp } from '../time/date-format';
 
 export function formatServings(servings: number, locale: LocaleSettings): string {
   return `${formatNumber(servings, locale)} ${selectPlural(servings, 'serving')}`;
@@ -16,7 +16,7 @@ export function formatLogStatus(
 ): string | null {
   const lastLog = logs.at(-1);
   if (!lastLog) return null;
-  const timeText = formatTimestamp(lastLog.takenAt, locale);
+  const timeText = formatEntryTime(lastLog, locale);
   if (logs.length === 1)
     return dayPhrase ? `Logged ${dayPhrase} at ${timeText}` : `Logged ${timeText}`;
   const countText = logs.length === 2 ? 'twice' : `${logs.length} times`;
