@@ -68,6 +68,7 @@ test('a time typed before midnight is saved on the day it was typed for', async 
 test('saving is refused once the day has left the 10-day window', async ({ page }) => {
   await completeOnboarding(page);
   await stepBack(page, 10);
+  await expect(getViewedDay(page)).toContainText('10 days ago');
   await pressButton(page, 'Log Vitamin C');
   await getField(page, 'Amount').fill('100');
   await getField(page, 'Time').fill('22:00');

@@ -72,6 +72,7 @@ test('Undo removes the entry', async ({ page }) => {
 
 test('a past day is logged at the same clock time, and the bar names it', async ({ page }) => {
   await pressButton(page, 'Previous day');
+  await expect(page.getByTestId('viewed-day')).toContainText('Yesterday');
   await logNutrient(page, 'Vitamin C', '100');
   await expect(getSnackbar(page)).toContainText('for yesterday');
   await pressButton(page, /^Day log/);
