@@ -1,5 +1,6 @@
 import {
   completeOnboarding,
+  createReminder,
   getButton,
   getField,
   getNutrientRow,
@@ -7,6 +8,7 @@ import {
   logNutrient,
   pressButton,
   saveAndClose,
+  selectTab,
 } from './support/app';
 import { expect, test } from './support/fixtures';
 import { returnToForeground } from './support/panel';
@@ -104,5 +106,33 @@ test.describe('flying west over midnight', () => {
     await page.clock.fastForward('08:00:00');
     await expect(getViewedDay(page)).toHaveText('TodayFriday, Jan 8');
     await expect(getNutrientRow(page, 'vitamin-c')).toContainText('100/75 mg');
+  });
+});
+
+test.describe('a Log tap that is handled only after flying west over midnight', () => {
+  test.use({
+    timezoneId: '',
+    startTime: '2027-01-08T00:30:00+08:00',
+    expectedError: /disk is full/,
+  });
+
+  test('is named on the Dashboard as logged for the later day', async ({ page, context }) => {
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Singapore' });
+    await completeOnboarding(page);
+    await createReminder(page, { target: 'Iron', amount: '18' });
+    await selectTab(page, 'Dashboard');
+    // The failed write keeps the response queued, as iOS does while the app is closed.
+    await page.getByLabel('Disk is full').check();
+    await pressButton(page, 'Fire now');
+    await pressButton(page.getByTestId('notification'), 'Log');
+
+    await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/London' });
+    await returnToForeground(page);
+    await expect(getViewedDay(page)).toHaveText('TodayThursday, Jan 7');
+    await page.getByLabel('Disk is full').uncheck();
+    await returnToForeground(page);
+
+    await expect(page.getByRole('main')).toContainText('Already logged for Friday, Jan 8');
   });
 });

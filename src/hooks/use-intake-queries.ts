@@ -10,7 +10,7 @@ import { NO_TOPICS, useStoredQuery } from './use-stored-query';
 
 const RECORD_TOPICS = ['entries', 'externalIntakes', 'syncState'] as const;
 const AMOUNT_TOPICS = ['entries', 'externalIntakes'] as const;
-const PROFILE_TOPICS = ['profile'] as const;
+const ENTRY_TOPICS = ['entries'] as const;
 const EXTERNAL_TOPICS = ['externalIntakes'] as const;
 
 interface LoadedRecords extends IntakeRecords {
@@ -44,7 +44,7 @@ export function useDaySnapshot(dayKey: DayKey): IntakeRecords | undefined {
   return useStoredQuery(EXTERNAL_TOPICS, query);
 }
 
-/** Such entries appear only when today moves back or a restore replaces the profile and its data. */
+/** A change of time zone can move today back by two days at most. */
 export function useEntriesAfterToday(): readonly IntakeEntry[] {
   const { intake } = useServices();
   const today = useToday();
@@ -52,5 +52,5 @@ export function useEntriesAfterToday(): readonly IntakeEntry[] {
     () => intake.loadRecords(addDays(today, 1), addDays(today, 2)),
     [intake, today],
   );
-  return useStoredQuery(PROFILE_TOPICS, query)?.entries ?? [];
+  return useStoredQuery(ENTRY_TOPICS, query)?.entries ?? [];
 }
