@@ -2,9 +2,8 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { getFirstDayOfWeek } from '@/domain/intake/week';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/time/time-zone';
 import { useAppContext } from '@/providers/app-context';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Runs the work that is due at launch, each minute, on return to the foreground and on a day change. */
 export function useAppLifecycle(): void {

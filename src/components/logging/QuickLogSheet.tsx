@@ -5,7 +5,11 @@ import { NutrientSelect } from '@/components/fields/NutrientSelect';
 import { TimeField } from '@/components/fields/TimeField';
 import { NutrientSymbol } from '@/components/shared/NutrientSymbol';
 import { RouteSheet } from '@/components/shell/RouteSheet';
-import { createEmptyDoseDraft, parseDoseDraft } from '@/domain/amounts/dose-draft';
+import {
+  changeDraftNutrient,
+  createEmptyDoseDraft,
+  parseDoseDraft,
+} from '@/domain/amounts/dose-draft';
 import { calculateProgress } from '@/domain/intake/progress';
 import { formatProgressPhrase } from '@/domain/intake/progress-format';
 import { getInlineName, getNutrient, type Nutrient } from '@/domain/nutrients';
@@ -56,7 +60,7 @@ export function QuickLogSheet({ fixedNutrient, dayKey }: QuickLogSheetProps): Re
 
   function changeNutrient(nextNutrient: Nutrient): void {
     setNutrient(nextNutrient);
-    setDraft({ ...createEmptyDoseDraft(nextNutrient), text: draft.text });
+    setDraft(changeDraftNutrient(draft, nextNutrient));
   }
 
   function saveEntry(): void {

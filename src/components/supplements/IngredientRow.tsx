@@ -5,7 +5,7 @@ import { AmountOptions } from '@/components/fields/AmountOptions';
 import { NutrientSelect } from '@/components/fields/NutrientSelect';
 import { NutrientSymbol } from '@/components/shared/NutrientSymbol';
 import { Column, ErrorMessage, IconButton, Row, spacing, TextField } from '@/design-system';
-import { createEmptyDoseDraft, type DoseDraft } from '@/domain/amounts/dose-draft';
+import { changeDraftNutrient, type DoseDraft } from '@/domain/amounts/dose-draft';
 import { getBaseUnit } from '@/domain/amounts/dose-format';
 import { getNutrient, type Nutrient } from '@/domain/nutrients';
 import type { IngredientDraft, ParsedIngredient } from '@/domain/supplements/supplement-draft';
@@ -46,7 +46,7 @@ export function IngredientRow({
     onChange({
       ...row,
       nutrientId: nextNutrient.id,
-      dose: { ...createEmptyDoseDraft(nextNutrient), text: row.dose.text },
+      dose: changeDraftNutrient(row.dose, nextNutrient),
     });
   }
 

@@ -30,6 +30,11 @@ export function createDoseDraft(typed: TypedAmount, locale: LocaleSettings): Dos
   };
 }
 
+/** Keeps the text. The unit and form reset, because they belong to the previous nutrient. */
+export function changeDraftNutrient(draft: DoseDraft, nutrient: Nutrient): DoseDraft {
+  return { ...createEmptyDoseDraft(nutrient), text: draft.text };
+}
+
 export function areDoseDraftsEqual(first: DoseDraft, second: DoseDraft): boolean {
   return first.text === second.text && first.unit === second.unit && first.form === second.form;
 }

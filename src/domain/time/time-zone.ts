@@ -1,7 +1,7 @@
 // Hermes caches the UTC offset, so Date keeps the launch time zone for the life of the process.
 // After a zone change, offsets therefore come from Intl, which asks the system.
 
-const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
 const WALL_CLOCK_OPTIONS = {
