@@ -1,5 +1,6 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -27,18 +28,40 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   ref?: Ref<TextInput>;
 }
 
+/**
+ * Replaces TextInput's selectTextOnFocus, which selects late: at the next layout on Android, and in
+ * a timer on the web. It can then select a typed digit, which the next key overwrites. The native
+ * input ignores setSelection if its text has changed in the meantime.
+ */
+function selectAllText(input: TextInput, text: string): void {
+  if (Platform.OS === 'web') (input as unknown as HTMLInputElement).select();
+  else input.setSelection(0, text.length);
+}
+
 export function TextField({
   accessibleName,
   variant = 'label',
   suffix,
   isInvalid,
   onBlur,
+  ref,
+  selectTextOnFocus,
   style,
   textAlign,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    if (selectTextOnFocus && inputRef.current && inputProps.value) {
+      selectAllText(inputRef.current, inputProps.value);
+    }
+  }
+
   const { fontFamily, fontSize } = textVariants[variant];
   const validBorderColor = isFocused ? colors.action : colors.sunken;
   return (
@@ -53,6 +76,7 @@ export function TextField({
       ]}
     >
       <TextInput
+        ref={inputRef}
         aria-label={accessibleName}
         aria-invalid={isInvalid}
         autoComplete="off"
@@ -61,7 +85,7 @@ export function TextField({
         maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.action}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();
@@ -104,7 +128,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    // Android's font padding differs by weight, and a height change would select the text again.
+    // Android's font padding differs by weight, so the first character would change the height.
     includeFontPadding: false,
     minHeight: size.touchTarget,
     paddingHorizontal: spacing.md,
