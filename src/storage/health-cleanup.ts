@@ -1,11 +1,22 @@
 import { HEALTH_NUTRIENT_IDS } from '@/domain/health/access';
-import { ALL_TIME, createCoveringRange } from '@/domain/health/time-range';
+import { createCleanupRanges } from '@/domain/health/cleanup-ranges';
+import { ALL_TIME } from '@/domain/health/time-range';
 import type { IntakeEntry } from '@/domain/intake/entry';
 
 import { queueRangeDeletion } from './health-deletion-table';
 import { NUTRIENT_FILTER } from './health-entry-table';
 import { lowerScanStart } from './health-metadata';
 import type { SqlConnection } from './sql-connection';
+
+async function queueCleanupRanges(
+  connection: SqlConnection,
+  entries: readonly Pick<IntakeEntry, 'takenAt'>[],
+  nutrientIds: readonly string[],
+): Promise<void> {
+  for (const range of createCleanupRanges(entries.map(({ takenAt }) => takenAt))) {
+    await queueRangeDeletion(connection, { ...range, nutrientIds });
+  }
+}
 
 /**
  * Queues the deletion of every sample that the stored entries of nutrientIds can have. The same
@@ -16,13 +27,11 @@ export async function queueStoredEntryCleanup(
   nutrientIds: readonly string[],
 ): Promise<void> {
   const params = [JSON.stringify(nutrientIds)];
-  const [bounds] = await connection.getAllAsync<{ earliest: string; latest: string }>(
-    `SELECT min(takenAt) AS earliest, max(takenAt) AS latest FROM IntakeEntry
-     WHERE ${NUTRIENT_FILTER} HAVING count(*) > 0`,
+  const storedTimes = await connection.getAllAsync<{ takenAt: string }>(
+    `SELECT DISTINCT takenAt FROM IntakeEntry WHERE ${NUTRIENT_FILTER}`,
     params,
   );
-  const range = bounds && createCoveringRange([bounds.earliest, bounds.latest]);
-  if (range) await queueRangeDeletion(connection, { ...range, nutrientIds });
+  await queueCleanupRanges(connection, storedTimes, nutrientIds);
   // After an unsynced edit, the sample has the previous takenAt, which can be outside the range.
   await connection.runAsync(
     `INSERT INTO PendingSampleDeletion (syncKey, nutrientId, takenAt, healthSampleId)
@@ -42,12 +51,10 @@ export async function queueRestoreCleanup(
 ): Promise<void> {
   await queueStoredEntryCleanup(connection, HEALTH_NUTRIENT_IDS);
   // The store can hold the backup's samples under unknown keys, from a wipe or another phone.
-  const range = createCoveringRange(
-    restoredEntries
-      .filter(({ nutrientId }) => HEALTH_NUTRIENT_IDS.includes(nutrientId))
-      .map(({ takenAt }) => takenAt),
+  const supportedEntries = restoredEntries.filter(({ nutrientId }) =>
+    HEALTH_NUTRIENT_IDS.includes(nutrientId),
   );
-  if (range) await queueRangeDeletion(connection, { ...range, nutrientIds: HEALTH_NUTRIENT_IDS });
+  await queueCleanupRanges(connection, supportedEntries, HEALTH_NUTRIENT_IDS);
 }
 
 /** Must run in a transaction. Records that the store holds no own sample of nutrientIds. */

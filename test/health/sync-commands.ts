@@ -32,14 +32,13 @@ async function findEditableEntry(simulation, index) {
   return entries[index % entries.length];
 }
 
-/** Kept samples inside the backup's period would duplicate restored entries, so they must go. */
+/** Kept samples at the times of the backup's entries would duplicate them, so they must go. */
 function releaseKeptSamples({ store, backupEntries, keptSyncKeys }) {
   const times = backupEntries
     .filter(({ syncState }) => syncState !== 'notSupported')
-    .map(({ takenAt }) => takenAt)
-    .sort();
+    .map(({ takenAt }) => takenAt);
   for (const { takenAt, syncKey } of store.listOwnSamples()) {
-    if (takenAt >= times[0] && takenAt <= times.at(-1)) keptSyncKeys.delete(syncKey);
+    if (times.includes(takenAt)) keptSyncKeys.delete(syncKey);
   }
 }
 

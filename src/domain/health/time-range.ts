@@ -24,14 +24,6 @@ export function createDayRange(firstDay: DayKey, lastDay: DayKey): TimeRange {
   return { startAt: getDayStart(firstDay), endAt: getDayStart(addDays(lastDay, 1)) };
 }
 
-/** Returns the smallest range that contains all timestamps, or null when there are none. */
-export function createCoveringRange(timestamps: readonly string[]): TimeRange | null {
-  if (timestamps.length === 0) return null;
-  const earliest = timestamps.reduce((left, right) => (left < right ? left : right));
-  const latest = timestamps.reduce((left, right) => (left > right ? left : right));
-  return { startAt: earliest, endAt: addMilliseconds(latest, 1) };
-}
-
 export function isInRange(timestamp: string, { startAt, endAt }: TimeRange): boolean {
   return timestamp >= startAt && timestamp < endAt;
 }

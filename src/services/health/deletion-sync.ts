@@ -7,20 +7,24 @@ import type { SyncPass } from './sync-pass';
 export const MAX_UNACKNOWLEDGED_ATTEMPT_COUNT = 5;
 
 export async function runRangeDeletions(pass: SyncPass): Promise<void> {
-  const { database, device, healthStore, commitChange } = pass;
+  const { database, device, healthStore, changes } = pass;
   const deletions = await database.runTask(deletionTable.selectRangeDeletions);
+  let hasAttempted = false;
   for (const { nutrientIds: queuedIds, ...range } of deletions) {
-    if (pass.isInterrupted()) return;
+    if (pass.isInterrupted()) break;
     const nutrientIds = queuedIds.filter((id) => pass.writableNutrientIds.includes(id));
     if (nutrientIds.length === 0) continue;
     const outcome = await callStore(device, () =>
       healthStore.deleteSamplesInRange(nutrientIds, range),
     );
     const clearedIds = outcome.isSuccess ? outcome.value : [];
-    await commitChange(['syncState'], (connection) =>
+    await database.runTransaction((connection) =>
       deletionTable.recordRangeDeletionResult(connection, { ...range, nutrientIds }, clearedIds),
     );
+    hasAttempted = true;
+    if (!outcome.isSuccess && outcome.reason === 'unavailable') break;
   }
+  if (hasAttempted) await changes.publish(['syncState']);
 }
 
 /** Returns whether the pass should attempt the next deletion. */

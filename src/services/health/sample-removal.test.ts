@@ -9,6 +9,7 @@ import {
   createSyncFixture,
   holdNextCall,
 } from '../../../test/health/sync-fixture';
+import { HealthStoreError } from '../ports/health-store';
 
 let app;
 let health;
@@ -116,6 +117,41 @@ describe('restore cleanup', () => {
     await wipeKeepingSamples();
     await restoreAndSync();
     expect(listSampleNutrientIds()).toEqual(['biotin', 'calcium', 'iron', 'zinc']);
+  });
+
+  describe('when only the store has the weeks between an old backup and its restore', () => {
+    async function logAndSync(nutrientId, dayKey) {
+      app.dependencies.setNow(`${dayKey}T09:00`);
+      await app.logEntry(nutrientId, 10, '08:00', dayKey);
+      await health.waitUntilIdle();
+    }
+
+    beforeEach(async () => {
+      await logAndSync('calcium', '2027-02-01');
+      await wipeKeepingSamples();
+      await restoreAndSync();
+      await logAndSync('biotin', '2027-03-01');
+    });
+
+    test('keeps their samples when the replaced entries span them', async () => {
+      await restoreAndSync();
+      expect(listSampleNutrientIds()).toEqual(['calcium', 'iron', 'zinc']);
+    });
+
+    test('keeps their samples when the restored entries span them', async () => {
+      backupText = await app.exportBackupText();
+      await wipeKeepingSamples();
+      await restoreAndSync();
+      expect(listSampleNutrientIds()).toEqual(['biotin', 'calcium', 'iron', 'zinc']);
+    });
+
+    test('stops after one range while the store is unavailable', async () => {
+      store.deleteSamplesInRange = jest
+        .fn()
+        .mockRejectedValue(new HealthStoreError('unavailable', 'Quota exceeded'));
+      await restoreAndSync();
+      expect(store.deleteSamplesInRange).toHaveBeenCalledTimes(1);
+    });
   });
 
   test('holds writes until the range deletion succeeds', async () => {
