@@ -56,18 +56,27 @@ function SelectedValue({
   );
 }
 
-/** The iOS picker is a tall inline wheel, so it opens in a sheet. */
+/**
+ * The iOS picker is a tall inline wheel, so it opens in a sheet. The wheel reports every row that it
+ * stops on, and a change can reset other fields, so onChange is called only when the sheet closes.
+ */
 function WheelSelect<Value extends string>(props: SelectProps<Value>): ReactNode {
   const { colors } = useTheme();
-  const [isOpen, setIsOpen] = useState(false);
+  const [wheelValue, setWheelValue] = useState<Value | null>(null);
+  const isOpen = wheelValue !== null;
   const label = getSelectedLabel(props);
-  const closeSheet = (): void => setIsOpen(false);
+
+  function closeSheet(): void {
+    if (isOpen && wheelValue !== props.value) props.onChange(wheelValue);
+    setWheelValue(null);
+  }
+
   return (
     <>
       <Touchable
         aria-label={props.accessibleName}
         aria-valuetext={label}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setWheelValue(props.value)}
         style={styles.control}
       >
         <SelectedValue label={label} inline={props.inline} isFocused={isOpen} />
@@ -79,8 +88,8 @@ function WheelSelect<Value extends string>(props: SelectProps<Value>): ReactNode
           footer={<Button label="Done" onPress={closeSheet} />}
         >
           <Picker
-            selectedValue={props.value}
-            onValueChange={(value) => props.onChange(value)}
+            selectedValue={wheelValue}
+            onValueChange={(value) => setWheelValue(value)}
             itemStyle={{ color: colors.text, fontFamily: fontFamily.regular }}
           >
             {renderItems(props.options)}

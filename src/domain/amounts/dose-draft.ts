@@ -30,9 +30,10 @@ export function createDoseDraft(typed: TypedAmount, locale: LocaleSettings): Dos
   };
 }
 
-/** Keeps the text. The unit and form reset, because they belong to the previous nutrient. */
+/** Resets the unit and form. Keeps the text only if its unit stays, so 11 mg never becomes 11 mcg. */
 export function changeDraftNutrient(draft: DoseDraft, nutrient: Nutrient): DoseDraft {
-  return { ...createEmptyDoseDraft(nutrient), text: draft.text };
+  const text = draft.unit === nutrient.unit ? draft.text : '';
+  return { ...createEmptyDoseDraft(nutrient), text };
 }
 
 export function areDoseDraftsEqual(first: DoseDraft, second: DoseDraft): boolean {
