@@ -69,7 +69,7 @@ test.describe('a woman of 30', () => {
     await logNutrient(page, 'Vitamin C', '100');
     await openTargetEditor(page, 'Vitamin C');
     await getField(page, 'Amount').fill('200');
-    await expect(page.getByTestId('day-total-card')).toContainText(/50%.*100 of 200 mg/);
+    await expect(page.getByTestId('day-total-card')).toContainText(/50%.*100 of 200\smg/);
   });
 
   test('the vegetarian suggestion fills in 1.8 times the iron RDA', async ({ page }) => {

@@ -39,7 +39,7 @@ test('a disabled reminder has no next occurrence in its schedule text', () => {
 });
 
 test.each([
-  ['Iron, 18 mg', {}],
+  ['Iron, 18\u00a0mg', {}],
   ['Iron', { dose: null }],
   ['Daily multi', createSupplementTarget('multi')],
   ['Deleted supplement', createSupplementTarget('missing')],
@@ -48,15 +48,15 @@ test.each([
 });
 
 test.each([
-  ['Iron', 'Log records 18 mg.', {}],
+  ['Iron', 'Log records 18\u00a0mg.', {}],
   [
     'Vitamin D',
-    'Log records 25 mcg (1,000 IU).',
+    'Log records 25\u00a0mcg (1,000\u00a0IU).',
     { targetId: 'vitamin-d', dose: createNutrientDose('vitamin-d', 1000, 'IU') },
   ],
   [
     'Zinc + magnesium',
-    'Log records 2 servings: zinc 22 mg and magnesium 200 mg.',
+    'Log records 2 servings: zinc 22\u00a0mg and magnesium 200\u00a0mg.',
     createSupplementTarget('minerals'),
   ],
   ['Daily multi', 'Log records 1 serving: 4 ingredients.', createSupplementTarget('multi')],

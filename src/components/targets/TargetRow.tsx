@@ -20,7 +20,7 @@ function formatSubtitle(
 ): string {
   const abbreviation = BASIS_ABBREVIATIONS[recommendation.basis];
   if (override)
-    return `Your target · ${abbreviation} ${formatNumber(recommendation.amount, locale)}`;
+    return `Your target · ${abbreviation}\u00a0${formatNumber(recommendation.amount, locale)}`;
   const basisText = recommendation.basis === 'ai' ? 'Adequate intake' : abbreviation;
   return limit ? `${basisText} · limit ${formatNumber(limit.amount, locale)}` : basisText;
 }

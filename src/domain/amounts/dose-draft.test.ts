@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { amountArbitrary, PROPERTY_OPTIONS } from '../../../test/arbitraries';
 import { EN_US, NUMBER_FORMAT_LOCALES } from '../../../test/locales';
 import { getNutrient } from '../nutrients';
-import { createDoseDraft, parseDoseDraft } from './dose-draft';
+import { changeDraftNutrient, createDoseDraft, parseDoseDraft } from './dose-draft';
 import { formatAmount, formatEditableNumber } from './number-format';
 
 function parseText(nutrientId, unit, text, locale = EN_US) {
@@ -36,12 +36,12 @@ test.each([
   ['iron', 'mg', '1e3', 'Use only digits and a decimal mark'],
   ['iron', 'mg', '100 mg x2', 'Use only digits and a decimal mark'],
   ['iron', 'mg', '100 mg daily', 'Use only digits and a decimal mark'],
-  ['iron', 'mg', '100001', 'Enter 100,000 mg or less'],
+  ['iron', 'mg', '100001', 'Enter 100,000\u00a0mg or less'],
   ['iron', 'mg', '0.0001', 'Use at most 3 decimals'],
   ['iron', 'mg', '1 g', 'This amount is in mg, not g'],
   ['vitamin-d', 'mcg', '5000 IU', 'This amount is in mcg, not IU'],
   ['vitamin-d', 'IU', '0.01', 'That is too small: it rounds to 0 mcg'],
-  ['copper', 'mg', '100.001', 'Enter 100,000 mcg or less'],
+  ['copper', 'mg', '100.001', 'Enter 100,000\u00a0mcg or less'],
   ['folate', 'mcg', '400 mcg folic acid', 'This amount is in mcg DFE, not mcg folic acid'],
   ['folate', 'mcg folic acid', '680 mcg DFE', 'This amount is in mcg folic acid, not mcg DFE'],
 ])('the %s field in %s rejects %j with "%s"', (nutrientId, unit, text, message) => {
@@ -71,4 +71,13 @@ describe.each(NUMBER_FORMAT_LOCALES)('in $languageTag', (locale) => {
     });
     fc.assert(property, PROPERTY_OPTIONS);
   });
+});
+
+test.each([
+  ['mcg', '2500'],
+  ['mg', ''],
+  ['IU', ''],
+])('changing 2500 %s to a nutrient in mcg leaves the text %j', (unit, expectedText) => {
+  const draft = changeDraftNutrient({ text: '2500', unit, form: null }, getNutrient('vitamin-k'));
+  expect(draft).toEqual({ text: expectedText, unit: 'mcg', form: null });
 });

@@ -49,10 +49,10 @@ test.each([
 });
 
 test.each([
-  ['iron', 18, 'mg', null, '18 mg'],
-  ['vitamin-d', 1000, 'IU', null, '25 mcg (1,000 IU)'],
-  ['vitamin-e', 15, 'mg', 'synthetic', '15 mg synthetic'],
-  ['vitamin-a', 25_000, 'IU', 'beta-carotene', '7,500 mcg (25,000 IU beta-carotene)'],
+  ['iron', 18, 'mg', null, '18\u00a0mg'],
+  ['vitamin-d', 1000, 'IU', null, '25\u00a0mcg (1,000\u00a0IU)'],
+  ['vitamin-e', 15, 'mg', 'synthetic', '15\u00a0mg synthetic'],
+  ['vitamin-a', 25_000, 'IU', 'beta-carotene', '7,500\u00a0mcg (25,000\u00a0IU beta-carotene)'],
 ])('formatDose writes %s %d %s (form %s) as "%s"', (nutrientId, amount, unit, form, expected) => {
   const nutrient = getNutrient(nutrientId);
   expect(formatDose(nutrient, createDose(nutrient, amount, unit, form), EN_US)).toBe(expected);

@@ -13,8 +13,9 @@ export function formatNumber(value: number, locale: LocaleSettings): string {
   return fractionDigits ? integerText + locale.decimalSeparator + fractionDigits : integerText;
 }
 
+/** The no-break space keeps the unit on the same line as its number. */
 export function formatAmount(amount: number, unit: LabelUnit, locale: LocaleSettings): string {
-  return `${formatNumber(amount, locale)} ${unit}`;
+  return `${formatNumber(amount, locale)}\u00a0${unit}`;
 }
 
 /** Omits grouping: deleting the last digit of "1,000" would leave "1,00", which parses as 1. */

@@ -6,9 +6,9 @@ import { NUTRIENTS } from '../nutrients';
 import { getLimitScope, isDoseAboveLimit } from './upper-limit';
 
 test.each([
-  ['vitamin-c', 30, '2,000 mg'],
-  ['folate', 30, '1,700 mcg (1,000 mcg folic acid)'],
-  ['folate', 2, '510 mcg (300 mcg folic acid)'],
+  ['vitamin-c', 30, '2,000\u00a0mg'],
+  ['folate', 30, '1,700\u00a0mcg (1,000\u00a0mcg folic acid)'],
+  ['folate', 2, '510\u00a0mcg (300\u00a0mcg folic acid)'],
 ])('the %s limit at age %d is %s', (nutrientId, ageYears, expected) => {
   const { nutrient, limit } = getTarget(nutrientId, createDemographics('female', ageYears));
   expect(formatDose(nutrient, limit, EN_US)).toBe(expected);
