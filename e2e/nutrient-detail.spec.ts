@@ -39,11 +39,18 @@ test.describe('with a weekly dose of 50,000 IU of vitamin D', () => {
     await expect(getEntryRows(page)).toContainText('500 mcg (20,000 IU)Quick log · 8:00 AM');
   });
 
+  test('typing replaces the amount of an entry', async ({ page }) => {
+    await pressButton(page, /^Edit 1,250 mcg/);
+    await getField(page, 'Amount').click();
+    await page.keyboard.type('2000');
+    await expect(getField(page, 'Amount')).toHaveValue('2000');
+  });
+
   test('an entry moved to another day shows under that day’s bar', async ({ page }) => {
     await pressButton(page, /^Edit 1,250 mcg/);
     await selectOption(page, 'Day', 'Mon, Jan 4');
     await saveAndClose(page);
-    await expect(page.getByTestId('snackbar')).toHaveText('Saved for Monday, Jan 4');
+    await expect(page.getByTestId('snackbar')).toHaveText('Entry saved for Monday, Jan 4');
     await expect(page.getByText('No vitamin D logged today.')).toBeVisible();
     await pressButton(page, /^Monday, Jan 4: 1,250 of 15 mcg/);
     await expect(getEntryRows(page)).toHaveCount(1);

@@ -1,4 +1,12 @@
-import { completeOnboarding, fillDate, getField, pressButton, selectTab } from './support/app';
+import {
+  completeOnboarding,
+  fillDate,
+  fillSupplement,
+  getField,
+  openQuickLog,
+  pressButton,
+  selectTab,
+} from './support/app';
 import { pauseClock } from './support/clock';
 import { expect, test } from './support/fixtures';
 
@@ -30,12 +38,23 @@ test.describe('the birth date', () => {
   });
 });
 
-test('the time keeps a digit typed straight after the focus', async ({ page }) => {
-  await completeOnboarding(page);
-  await pressButton(page, 'Log Vitamin C');
-  await expect(getField(page, 'Amount')).toBeFocused();
-  await typeAroundTimers(page, 'Time', { textBeforeTimers: '1', textAfterTimers: '2:30' });
-  await expect(getField(page, 'Time')).toHaveValue('12:30');
+test.describe('the time', () => {
+  test.beforeEach(async ({ page }) => {
+    await completeOnboarding(page);
+    await openQuickLog(page, 'Vitamin C');
+  });
+
+  test('keeps a digit typed straight after the focus', async ({ page }) => {
+    await typeAroundTimers(page, 'Time', { textBeforeTimers: '1', textAfterTimers: '2:30' });
+    await expect(getField(page, 'Time')).toHaveValue('12:30');
+  });
+
+  test('stays selected when the minute changes', async ({ page }) => {
+    await getField(page, 'Time').click();
+    await page.clock.runFor('01:00');
+    await page.keyboard.type('830');
+    await expect(getField(page, 'Time')).toHaveValue('830');
+  });
 });
 
 test('the servings keep a digit typed straight after the focus', async ({ page }) => {
@@ -47,4 +66,12 @@ test('the servings keep a digit typed straight after the focus', async ({ page }
     textAfterTimers: '.5',
   });
   await expect(getField(page, 'Servings per log')).toHaveValue('1.5');
+});
+
+test('typing replaces the next ingredient amount after Enter', async ({ page }) => {
+  await completeOnboarding(page);
+  await fillSupplement(page, 'Evening', { Magnesium: '100', Zinc: '11' });
+  await getField(page, 'Magnesium amount').press('Enter');
+  await page.keyboard.type('5');
+  await expect(getField(page, 'Zinc amount')).toHaveValue('5');
 });

@@ -48,8 +48,13 @@ export async function completeOnboarding(
 }
 
 /** The nutrient's row, or its detail screen, must be showing. */
-export async function logNutrient(page, name, amount, { options = [], time } = {}) {
+export async function openQuickLog(page, name) {
   await pressButton(page, `Log ${name}`);
+  await expect(getField(page, 'Amount')).toBeFocused();
+}
+
+export async function logNutrient(page, name, amount, { options = [], time } = {}) {
+  await openQuickLog(page, name);
   await getField(page, 'Amount').fill(amount);
   for (const option of options) await selectRadio(page, option);
   if (time) await getField(page, 'Time').fill(time);

@@ -71,12 +71,12 @@ export function useEntryActions(): EntryActions {
 
     async editEntry(entry, edit) {
       await intake.editEntry(entry.id, edit);
-      showMessage(`Saved${formatDaySuffix((edit.time ?? entry).dayKey)}`);
+      showMessage(`Entry saved${formatDaySuffix((edit.time ?? entry).dayKey)}`);
     },
 
     async moveEntries(entries, time) {
       await intake.moveEntries(listIds(entries), time);
-      showMessage(`Saved${formatDaySuffix(time.dayKey)}`);
+      showMessage(`Log saved${formatDaySuffix(time.dayKey)}`);
     },
 
     deleteEntries: (entries, description) =>

@@ -15,10 +15,12 @@ interface QuickLogTime {
   draft: TimeDraft;
   isValid: boolean;
   changeDraft(draft: TimeDraft): void;
+  /** Keeps the minute tick from replacing text that the user is about to type over. */
+  freezeDraft(): void;
   getEntryTime(): EntryTime;
 }
 
-/** A sheet opened for today follows the clock across midnight, until its time is edited. */
+/** A sheet opened for today follows the clock across midnight, until its time field is used. */
 export function useQuickLogTime(initialDay: DayKey): QuickLogTime {
   const { device } = useServices();
   const today = useToday();
@@ -32,6 +34,7 @@ export function useQuickLogTime(initialDay: DayKey): QuickLogTime {
     draft,
     isValid: time.isValid,
     changeDraft: (nextDraft) => setEdited({ dayKey, draft: nextDraft }),
+    freezeDraft: () => setEdited({ dayKey, draft }),
     getEntryTime: () =>
       edited
         ? createEntryTime(dayKey, requireValid(time))

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -29,13 +29,27 @@ interface TimeFieldProps {
   /** Shown when the text is a valid time that the form refuses. */
   errorMessage?: string | null;
   onChange(draft: TimeDraft): void;
+  onFocus?(): void;
 }
 
-export function TimeField({ draft, errorMessage, onChange }: TimeFieldProps): ReactNode {
+export function TimeField({ draft, errorMessage, onChange, onFocus }: TimeFieldProps): ReactNode {
   const locale = useLocale();
   const time = parseTimeDraft(draft);
   const message = getValidationMessage(time) ?? errorMessage;
   const normalizedDraft = time.isValid ? createTimeDraft(time.value, locale) : draft;
+  const lastTypedText = useRef(draft.text);
+
+  function changeText(text: string): void {
+    lastTypedText.current = text;
+    onChange({ ...draft, text });
+  }
+
+  function normalizeText(): void {
+    // A phone can deliver the last key and the blur without a render between them.
+    const isDraftCurrent = draft.text === lastTypedText.current;
+    if (isDraftCurrent && normalizedDraft.text !== draft.text) onChange(normalizedDraft);
+  }
+
   return (
     <Column gap="sm">
       <Row wrap spaceBetween>
@@ -48,8 +62,9 @@ export function TimeField({ draft, errorMessage, onChange }: TimeFieldProps): Re
             selectTextOnFocus
             value={draft.text}
             isInvalid={Boolean(message)}
-            onChangeText={(text) => onChange({ ...draft, text })}
-            onBlur={() => normalizedDraft.text !== draft.text && onChange(normalizedDraft)}
+            onChangeText={changeText}
+            onFocus={onFocus}
+            onBlur={normalizeText}
             style={styles.input}
           />
           {normalizedDraft.period && (

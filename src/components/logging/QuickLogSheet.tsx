@@ -102,7 +102,7 @@ export function QuickLogSheet({ fixedNutrient, dayKey }: QuickLogSheetProps): Re
         draft={draft}
         onSelect={setDraft}
       />
-      <TimeField draft={time.draft} onChange={time.changeDraft} />
+      <TimeField draft={time.draft} onChange={time.changeDraft} onFocus={time.freezeDraft} />
     </RouteSheet>
   );
 }

@@ -7,7 +7,7 @@ import { NutrientSymbol } from '@/components/shared/NutrientSymbol';
 import { Column, ErrorMessage, IconButton, Row, spacing, TextField } from '@/design-system';
 import { changeDraftNutrient, type DoseDraft } from '@/domain/amounts/dose-draft';
 import { getBaseUnit } from '@/domain/amounts/dose-format';
-import { getNutrient, type Nutrient } from '@/domain/nutrients';
+import { getInlineName, getNutrient, type Nutrient } from '@/domain/nutrients';
 import type { IngredientDraft, ParsedIngredient } from '@/domain/supplements/supplement-draft';
 
 // In a narrower window the symbol would push the amount onto a second line.
@@ -37,9 +37,9 @@ export function IngredientRow({
   const { width, fontScale } = useWindowDimensions();
   const { row, parsedDose } = ingredient;
   const nutrient = getNutrient(row.nutrientId);
+  const isAmountMissing = reportsEmptyAmount && parsedDose.status === 'empty';
   const error =
-    ingredient.error ??
-    (reportsEmptyAmount && parsedDose.status === 'empty' ? 'Enter an amount' : null);
+    ingredient.error ?? (isAmountMissing ? `Enter an amount of ${getInlineName(nutrient)}` : null);
   const changeDose = (dose: DoseDraft): void => onChange({ ...row, dose });
 
   function changeNutrient(nextNutrient: Nutrient): void {
@@ -70,6 +70,7 @@ export function IngredientRow({
             accessibleName={`${nutrient.name} amount`}
             accessibilityHint={`In ${row.dose.unit}`}
             inputMode="decimal"
+            selectTextOnFocus
             returnKeyType={isLast ? 'done' : 'next'}
             submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
             value={row.dose.text}

@@ -23,6 +23,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   variant?: 'label' | 'title' | 'display';
   suffix?: string;
   isInvalid?: boolean;
+  onFocus?(): void;
   onBlur?(): void;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
@@ -43,6 +44,7 @@ export function TextField({
   variant = 'label',
   suffix,
   isInvalid,
+  onFocus,
   onBlur,
   ref,
   selectTextOnFocus,
@@ -57,6 +59,7 @@ export function TextField({
 
   function handleFocus(): void {
     setIsFocused(true);
+    onFocus?.();
     if (selectTextOnFocus && inputRef.current && inputProps.value) {
       selectAllText(inputRef.current, inputProps.value);
     }

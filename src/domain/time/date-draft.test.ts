@@ -14,6 +14,8 @@ test.each([
   ['96', '3', '4', 'Enter the year as four digits'],
   ['1996', '0', '4', 'The month must be from 1 to 12'],
   ['1996', '13', '4', 'The month must be from 1 to 12'],
+  ['1996', '011', '4', 'Use at most two digits for the month and the day'],
+  ['1996', '3', '012', 'Use at most two digits for the month and the day'],
   ['1996', '3', '0', 'The day must be 1 or later'],
   ['1996', '4', '31', 'That month has only 30 days'],
   ['1997', '2', '29', 'That month has only 28 days'],

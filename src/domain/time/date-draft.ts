@@ -24,6 +24,8 @@ export function parseDateDraft(draft: DateDraft): Validated<DayKey> {
   const [year = 0, month = 0, day = 0] = texts.map(Number);
   if (year < 1000 || year > 9999) return rejectValue('Enter the year as four digits');
   if (month < 1 || month > 12) return rejectValue('The month must be from 1 to 12');
+  const hasExtraDigit = texts.slice(1).some((text) => text.length > 2);
+  if (hasExtraDigit) return rejectValue('Use at most two digits for the month and the day');
   if (day < 1) return rejectValue('The day must be 1 or later');
 
   const dayCount = parseDayKey(createDayKey({ year, month: month + 1, day: 0 })).day;
