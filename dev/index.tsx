@@ -9,7 +9,7 @@ import { createApp } from '@/create-app';
 import { expoDependencies } from '@/expo-dependencies';
 import { createServices } from '@/services/create-services';
 
-import { isAppClosed } from './app-process';
+import { isAppClosed, useMountKey } from './app-process';
 import { openBrowserConnection } from './browser-connection';
 import { browserFileAccess } from './browser-file-access';
 import { createPersistentHealthStore } from './health/persistent-health-store';
@@ -33,11 +33,12 @@ services.reminders.startResponseHandling(services.health.waitUntilIdle);
 const App = isAppClosed ? null : createApp(services);
 
 function DevRoot(): ReactNode {
+  const mountKey = useMountKey();
   return (
     <div className="frame">
       <DevPanel services={services} healthStore={healthStore} scheduler={scheduler} />
       <div className="phone">
-        {App ? <App /> : <main className="closed-app">Modicum is closed.</main>}
+        {App ? <App key={mountKey} /> : <main className="closed-app">Modicum is closed.</main>}
       </div>
     </div>
   );

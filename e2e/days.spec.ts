@@ -6,6 +6,7 @@ import {
   getNutrientRow,
   getSnackbar,
   logNutrient,
+  openQuickLog,
   pressButton,
   saveAndClose,
   selectTab,
@@ -57,9 +58,17 @@ test('a past day is left when the app returns on a later day', async ({ page }) 
   await expect(getViewedDay(page)).toHaveText('TodayFriday, Jan 8');
 });
 
+test('a past day is left when the screens are remounted', async ({ page }) => {
+  await completeOnboarding(page);
+  await stepBack(page, 2);
+  await expect(getViewedDay(page)).toContainText('Jan 5');
+  await pressButton(page, 'Remount screens');
+  await expect(getViewedDay(page)).toHaveText('TodayThursday, Jan 7');
+});
+
 test('a time typed before midnight is saved on the day it was typed for', async ({ page }) => {
   await completeOnboarding(page);
-  await pressButton(page, 'Log Vitamin C');
+  await openQuickLog(page, 'Vitamin C');
   await getField(page, 'Amount').fill('100');
   await getField(page, 'Time').fill('22:00');
   await page.clock.fastForward('14:20:00');
@@ -71,7 +80,7 @@ test('saving is refused once the day has left the 10-day window', async ({ page 
   await completeOnboarding(page);
   await stepBack(page, 10);
   await expect(getViewedDay(page)).toContainText('10 days ago');
-  await pressButton(page, 'Log Vitamin C');
+  await openQuickLog(page, 'Vitamin C');
   await getField(page, 'Amount').fill('100');
   await getField(page, 'Time').fill('22:00');
   await page.clock.fastForward('14:20:00');

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { Services } from '@/services/create-services';
 
-import { isAppClosed, restartApp, returnToForeground } from '../app-process';
+import { isAppClosed, remountScreens, restartApp, returnToForeground } from '../app-process';
 import { setWritesFailing } from '../browser-connection';
 import { createSampleBackup, SAMPLE_SIZES, type SampleSize } from '../sample-data/sample-backup';
 
@@ -45,6 +45,7 @@ export function DataControls({ services }: { services: Services }): ReactNode {
           {isAppClosed ? 'Open app' : 'Close app'}
         </button>
         <button onClick={returnToForeground}>Return to foreground</button>
+        <button onClick={remountScreens}>Remount screens</button>
       </div>
       <p role="status">{status}</p>
       <label>

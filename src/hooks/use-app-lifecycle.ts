@@ -60,6 +60,8 @@ export function useAppLifecycle(): void {
       clearTimeout(timer);
       appStateSubscription.remove();
       unsubscribeFromDay();
+      // Android can destroy the screens and keep dayStore, whose selection would reach a later launch.
+      dayStore.getState().selectToday().catch(device.reportError);
     };
   }, [services, clockStore, dayStore]);
 }
