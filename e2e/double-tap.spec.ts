@@ -1,4 +1,16 @@
-import { fillDate, getButton, getControl, getField, pressButton, selectRadio } from './support/app';
+import {
+  completeOnboarding,
+  createSupplement,
+  fillDate,
+  getButton,
+  getControl,
+  getField,
+  getSnackbar,
+  pressButton,
+  selectRadio,
+  selectTab,
+} from './support/app';
+import { pauseClock } from './support/clock';
 import { expect, test } from './support/fixtures';
 import { loadSampleData } from './support/panel';
 
@@ -6,7 +18,7 @@ import { loadSampleData } from './support/panel';
 async function tapTwice(control, waitForFirstResult) {
   const page = control.page();
   await control.hover();
-  await page.clock.pauseAt('2027-01-07T09:50:00-08:00');
+  await pauseClock(page);
   for (const waitForResult of [waitForFirstResult, () => page.clock.runFor(1000)]) {
     await page.mouse.down();
     await page.mouse.up();
@@ -14,6 +26,15 @@ async function tapTwice(control, waitForFirstResult) {
   }
   await page.clock.resume();
 }
+
+test('a double tap on a supplement logs it once', async ({ page }) => {
+  await completeOnboarding(page);
+  await createSupplement(page, 'Evening', { Zinc: '11' });
+  await selectTab(page, 'Dashboard');
+  await tapTwice(getButton(page, 'Log Evening'), () => expect(getSnackbar(page)).toBeVisible());
+  await pressButton(page, /^Day log/);
+  await expect(page.getByTestId('day-log-item')).toHaveCount(1);
+});
 
 test('a double tap on Delete removes one log, which Undo brings back', async ({ page }) => {
   await loadSampleData(page);

@@ -25,7 +25,7 @@ test('ten years of entries survive a round trip to a new phone', async () => {
   expect(JSON.parse(exportedText).entries).toHaveLength(110_000);
   // Compared as a boolean, because a diff of 30 MB would stall the reporter.
   expect((await newApp.exportBackupText()) === exportedText).toBe(true);
-}, 120_000);
+});
 
 test('the file is named after the local day', async () => {
   dependencies.setNow('2027-01-07T23:30');

@@ -5,8 +5,6 @@ import { FULL_GRANT } from '../../../dev/health/memory-health-state';
 import { createSyncSimulation } from '../../../test/health/sync-simulation';
 import { SYNC_DEBOUNCE_MS } from './sync-scheduler';
 
-const TEST_TIMEOUT_MS = 120_000;
-
 // stepCount sets how far sync advances before the next command.
 const commandArbitrary = fc.oneof(
   ...Object.entries(SYNC_COMMANDS).map(([name, { weight, args }]) => ({
@@ -57,28 +55,24 @@ async function assertStoreMatchesDatabase({ app, store, keptSyncKeys, dependenci
   expect(dependencies.reportedErrors).toEqual([]);
 }
 
-test(
-  'the store matches the database after any sequence of commands',
-  async () => {
-    jest.useFakeTimers();
-    const commandsArbitrary = fc.array(commandArbitrary, { maxLength: 40, size: 'max' });
-    await fc.assert(
-      fc.asyncProperty(commandsArbitrary, async (commands) => {
-        const simulation = await createSyncSimulation();
-        try {
-          for (const command of commands) {
-            await runCommand(simulation, command);
-            await assertSyncedEntriesHaveSamples(simulation);
-          }
-          await syncWithoutFaults(simulation);
-          await assertStoreMatchesDatabase(simulation);
-        } finally {
-          jest.clearAllTimers();
-          simulation.dependencies.connection.dispose();
+test('the store matches the database after any sequence of commands', async () => {
+  jest.useFakeTimers();
+  const commandsArbitrary = fc.array(commandArbitrary, { maxLength: 40, size: 'max' });
+  await fc.assert(
+    fc.asyncProperty(commandsArbitrary, async (commands) => {
+      const simulation = await createSyncSimulation();
+      try {
+        for (const command of commands) {
+          await runCommand(simulation, command);
+          await assertSyncedEntriesHaveSamples(simulation);
         }
-      }),
-      { seed: 20270107, numRuns: 500 },
-    );
-  },
-  TEST_TIMEOUT_MS,
-);
+        await syncWithoutFaults(simulation);
+        await assertStoreMatchesDatabase(simulation);
+      } finally {
+        jest.clearAllTimers();
+        simulation.dependencies.connection.dispose();
+      }
+    }),
+    { seed: 20270107, numRuns: 500 },
+  );
+});
