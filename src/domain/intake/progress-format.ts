@@ -7,12 +7,12 @@ export const LIMIT_WARNINGS = {
   aboveIfSupplements: 'above upper limit if from supplements',
 };
 
-/** Example: "100/75 mg". */
+/** Example: "100/75 mg". The unit may wrap, because the two numbers can fill a line. */
 export function formatProgressRatio(
   { total, target }: NutrientProgress,
   locale: LocaleSettings,
 ): string {
-  return `${formatNumber(total, locale)}/${formatAmount(target.amount, target.nutrient.unit, locale)}`;
+  return `${formatNumber(total, locale)}/${formatNumber(target.amount, locale)} ${target.nutrient.unit}`;
 }
 
 /** Example: "100 of 75 mg". */
