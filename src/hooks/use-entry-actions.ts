@@ -31,11 +31,14 @@ function formatRepeatSuffix(logCount: number): string {
   return logCount === 2 ? ' a second time' : ` ${logCount} times`;
 }
 
-/** Changes entries and confirms each commit in the snackbar. */
+/**
+ * Changes entries and confirms each commit in the snackbar. A one-tap action first dismisses the
+ * previous message, whose Undo would otherwise reverse the wrong action during a slow write.
+ */
 export function useEntryActions(): EntryActions {
   const { services, clockStore, dayStore } = useAppContext();
   const { intake, device } = services;
-  const { showMessage, runAction } = useSnackbar();
+  const { showMessage, dismissMessage, runAction } = useSnackbar();
 
   function formatDaySuffix(dayKey: DayKey): string {
     const { today, locale } = clockStore.getState();
@@ -63,6 +66,7 @@ export function useEntryActions(): EntryActions {
     },
 
     async logSupplement({ id, name }) {
+      dismissMessage();
       const time = getDefaultEntryTime(dayStore.getState().viewedDay, device.getNow());
       const entries = await intake.logSupplement(id, time);
       const logCount = listSupplementLogs(dayStore.getState().records.entries, id).length;
@@ -81,6 +85,7 @@ export function useEntryActions(): EntryActions {
 
     deleteEntries: (entries, description) =>
       runAction(async () => {
+        dismissMessage();
         const deletedEntries = await intake.deleteEntries(listIds(entries));
         showMessage(`Deleted ${description}`, () => intake.restoreEntries(deletedEntries));
       }),
