@@ -2,7 +2,10 @@ import {
   completeOnboarding,
   createSupplement,
   getButton,
+  getField,
+  openSettingsPage,
   pressButton,
+  saveAndClose,
   selectTab,
 } from './support/app';
 import { pauseClock } from './support/clock';
@@ -19,6 +22,11 @@ function stallDatabase(page) {
 test.beforeEach(async ({ page }) => {
   await completeOnboarding(page);
   await createSupplement(page, 'Evening', { Zinc: '11' });
+  await openSettingsPage(page, 'Targets');
+  await pressButton(page, /^Vitamin C,/);
+  await getField(page, 'Amount').fill('200');
+  await saveAndClose(page);
+  await pressButton(page, 'Back');
   await selectTab(page, 'Dashboard');
   await pauseClock(page);
   await pressButton(page, 'Log Evening');
@@ -38,5 +46,15 @@ test('the previous Undo is removed as soon as a deletion starts', async ({ page 
   await page.clock.runFor(1000);
   await stallDatabase(page);
   await pressButton(page, /^Delete Evening/);
+  await expect(getButton(page, 'Undo')).toBeHidden();
+});
+
+test('the previous Undo is removed as soon as a target reset starts', async ({ page }) => {
+  await openSettingsPage(page, 'Targets');
+  await expect(page.getByTestId('group-notice')).toBeVisible();
+  await page.clock.runFor(1000);
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await stallDatabase(page);
+  await pressButton(page, 'Reset Vitamin C');
   await expect(getButton(page, 'Undo')).toBeHidden();
 });
