@@ -22,7 +22,7 @@ export { SheetPanel, type SheetProps } from './components/SheetPanel';
 export { Snackbar } from './components/Snackbar';
 export { blockNextTap, TapBlocker } from './components/TapBlocker';
 export { Caption, Text } from './components/Text';
-export { TextField, type TextFieldProps } from './components/TextField';
+export { TextField } from './components/TextField';
 export { Toggle } from './components/Toggle';
 export { Touchable } from './components/Touchable';
 export { fontSources } from './theme/fonts';

@@ -37,7 +37,6 @@ export function AmountField({
         accessibilityHint={`In ${draft.unit}`}
         variant="display"
         inputMode="decimal"
-        selectTextOnFocus
         placeholder="0"
         value={draft.text}
         suffix={getBaseUnit(draft.unit)}

@@ -56,7 +56,6 @@ export function DateField({ draft, errorMessage, onChange, onSubmit }: DateField
                 variant="title"
                 inputMode="numeric"
                 textAlign="center"
-                selectTextOnFocus
                 placeholder={placeholder}
                 value={draft[partName]}
                 isInvalid={Boolean(errorMessage)}

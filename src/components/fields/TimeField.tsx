@@ -59,7 +59,6 @@ export function TimeField({ draft, errorMessage, onChange, onFocus }: TimeFieldP
             accessibleName="Time"
             inputMode="decimal"
             textAlign="center"
-            selectTextOnFocus
             value={draft.text}
             isInvalid={Boolean(message)}
             onChangeText={changeText}

@@ -70,7 +70,6 @@ export function IngredientRow({
             accessibleName={`${nutrient.name} amount`}
             accessibilityHint={`In ${row.dose.unit}`}
             inputMode="decimal"
-            selectTextOnFocus
             returnKeyType={isLast ? 'done' : 'next'}
             submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
             value={row.dose.text}

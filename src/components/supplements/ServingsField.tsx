@@ -51,7 +51,6 @@ export function ServingsField({ text, servings, onChange }: ServingsFieldProps):
             accessibleName="Servings per log"
             inputMode="decimal"
             textAlign="center"
-            selectTextOnFocus
             value={text}
             isInvalid={!servings.isValid}
             onChangeText={onChange}

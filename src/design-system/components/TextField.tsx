@@ -18,7 +18,10 @@ const BORDER_WIDTH = 2;
 // Short fields have a fixed width, which holds their longest value up to this scale.
 const MAX_FONT_SCALE = 1.4;
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<
+  TextInputProps,
+  'style' | 'onFocus' | 'onBlur' | 'selectTextOnFocus'
+> {
   accessibleName: string;
   variant?: 'label' | 'title' | 'display';
   suffix?: string;
@@ -39,6 +42,7 @@ function selectAllText(input: TextInput, text: string): void {
   else input.setSelection(0, text.length);
 }
 
+/** A numeric field selects its text on focus, so that typing replaces the number. */
 export function TextField({
   accessibleName,
   variant = 'label',
@@ -47,7 +51,6 @@ export function TextField({
   onFocus,
   onBlur,
   ref,
-  selectTextOnFocus,
   style,
   textAlign,
   ...inputProps
@@ -60,7 +63,8 @@ export function TextField({
   function handleFocus(): void {
     setIsFocused(true);
     onFocus?.();
-    if (selectTextOnFocus && inputRef.current && inputProps.value) {
+    const isNumeric = inputProps.inputMode === 'decimal' || inputProps.inputMode === 'numeric';
+    if (isNumeric && inputRef.current && inputProps.value) {
       selectAllText(inputRef.current, inputProps.value);
     }
   }
