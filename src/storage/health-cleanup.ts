@@ -32,7 +32,7 @@ export async function queueStoredEntryCleanup(
     params,
   );
   await queueCleanupRanges(connection, storedTimes, nutrientIds);
-  // After an unsynced edit, the sample has the previous takenAt, which can be outside the range.
+  // After an unsynced edit, the sample has the previous takenAt, which can be outside the ranges.
   await connection.runAsync(
     `INSERT INTO PendingSampleDeletion (syncKey, nutrientId, takenAt, healthSampleId)
      SELECT syncKey, nutrientId, takenAt, healthSampleId FROM IntakeEntry

@@ -2,8 +2,11 @@ import { MAX_SYNC_COUNT, type SyncCounts } from '@/domain/health/sync-status';
 
 import type { SqlConnection } from './sql-connection';
 
+// Materialised so that both deletion counts share one grouping: a restore can queue thousands of rows.
+const WITH_RANGES = `WITH QueuedRange AS MATERIALIZED (
+  SELECT max(attemptCount) AS attemptCount FROM PendingRangeDeletion GROUP BY startAt, endAt)`;
 const DELETIONS = `(SELECT attemptCount FROM PendingSampleDeletion
-  UNION ALL SELECT max(attemptCount) FROM PendingRangeDeletion GROUP BY startAt, endAt)`;
+  UNION ALL SELECT attemptCount FROM QueuedRange)`;
 
 function buildCappedCount(source: string): string {
   return `(SELECT count(*) FROM (SELECT 1 FROM ${source} LIMIT ${MAX_SYNC_COUNT}))`;
@@ -11,7 +14,7 @@ function buildCappedCount(source: string): string {
 
 export async function selectSyncCounts(connection: SqlConnection, now: Date): Promise<SyncCounts> {
   const [counts] = await connection.getAllAsync<SyncCounts>(
-    `SELECT
+    `${WITH_RANGES} SELECT
        ${buildCappedCount("IntakeEntry WHERE syncState = 'pending' AND takenAt <= ?1")} AS dueCount,
        ${buildCappedCount("IntakeEntry WHERE syncState = 'pending' AND takenAt > ?1")} AS futureCount,
        ${buildCappedCount("IntakeEntry WHERE syncState = 'failed'")} AS failedCount,

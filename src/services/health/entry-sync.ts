@@ -36,6 +36,7 @@ async function writeEntriesSince(pass: SyncPass, startAt: string, now: Date): Pr
   const { database, changes } = pass;
   const rangeDeletions = await database.runTask(selectRangeDeletions);
   const writeBatch = createBatchWriter(pass);
+  const editableStart = getEditableStart(now);
   let cursor: PendingCursor = { takenAt: now.toISOString(), rowId: Number.MAX_SAFE_INTEGER };
   let isComplete = false;
   let hasUnpublishedResults = false;
@@ -54,7 +55,7 @@ async function writeEntriesSince(pass: SyncPass, startAt: string, now: Date): Pr
       if (!(await writeBatch(batch))) break;
     }
     // Publishing reloads the screens, so batches older than the logging window share one reload.
-    if (hasUnpublishedResults && cursor.takenAt >= getEditableStart(now)) {
+    if (hasUnpublishedResults && cursor.takenAt >= editableStart) {
       await changes.publish(['syncState']);
       hasUnpublishedResults = false;
     }
