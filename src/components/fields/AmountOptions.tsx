@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, Caption, ErrorMessage, Notice, SegmentedControl, Text } from '@/design-system';
 import { detectUnitSlip, listLabelUnits } from '@/domain/amounts/dose';
 import type { DoseDraft, ParsedDose } from '@/domain/amounts/dose-draft';
-import { formatTypedAmount } from '@/domain/amounts/dose-format';
+import { formatQualifiedUnit, formatTypedAmount } from '@/domain/amounts/dose-format';
 import { formatAmount, formatEditableNumber } from '@/domain/amounts/number-format';
 import type { Nutrient } from '@/domain/nutrients';
 import { useLocale } from '@/hooks/use-clock';
@@ -73,8 +73,7 @@ export function AmountOptions(props: AmountControlProps): ReactNode {
   const { nutrient, draft, onChange } = props;
   const unitOptions = listLabelUnits(nutrient).map((unit) => ({
     value: unit,
-    label:
-      unit === nutrient.unit && nutrient.unitQualifier ? `${unit} ${nutrient.unitQualifier}` : unit,
+    label: formatQualifiedUnit(nutrient, unit),
   }));
   const formOptions = nutrient.forms?.map(({ form, label }) => ({ value: form, label }));
   return (

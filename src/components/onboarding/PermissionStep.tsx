@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, ErrorMessage, Icon, ListCard, ListRow, type IconName } from '@/design-system';
+import { SNOOZE_MINUTES } from '@/domain/reminders/reminder';
 import { useSubmission } from '@/hooks/use-submission';
 
 import { OnboardingStep, type StepPosition } from './OnboardingStep';
@@ -50,7 +51,7 @@ export const NOTIFICATION_TEXT: PermissionText = {
       title: 'Log from the notification',
       subtitle: 'One tap records your dose, without opening the app.',
     },
-    { icon: 'time', title: 'Not now?', subtitle: 'Snooze it for 15 minutes.' },
+    { icon: 'time', title: 'Not now?', subtitle: `Snooze it for ${SNOOZE_MINUTES} minutes.` },
   ],
 };
 

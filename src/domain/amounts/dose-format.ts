@@ -8,6 +8,13 @@ export function getBaseUnit(unit: LabelUnit): string {
   return unit.replace(/ .*/, '');
 }
 
+/** Adds the nutrient's qualifier to its fixed unit. Example: "mcg DFE". */
+export function formatQualifiedUnit(nutrient: Nutrient, unit: LabelUnit): string {
+  return unit === nutrient.unit && nutrient.unitQualifier
+    ? `${unit} ${nutrient.unitQualifier}`
+    : unit;
+}
+
 /** Example: "5,000 IU beta-carotene". */
 export function formatTypedAmount(typed: TypedAmount, locale: LocaleSettings): string {
   const amountText = formatAmount(typed.typedAmount, typed.typedUnit, locale);

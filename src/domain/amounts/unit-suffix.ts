@@ -1,6 +1,7 @@
 import { normalizeNumericText } from '../digits';
 import type { LabelUnit, Nutrient } from '../nutrients';
 import { acceptValue, rejectValue, type Validated } from '../validation';
+import { formatQualifiedUnit, getBaseUnit } from './dose-format';
 
 const UNITS_BY_SPELLING = new Map([
   ['g', 'g'],
@@ -37,9 +38,8 @@ export function stripUnitSuffix(
   const typedUnit = parseUnit(text.slice(suffixIndex));
   if (!typedUnit) return acceptValue(text);
 
-  const qualifier = fieldUnit === nutrient.unit ? nutrient.unitQualifier : undefined;
-  const qualifiedUnit = qualifier ? `${fieldUnit} ${qualifier}` : fieldUnit;
-  const isFieldUnit = typedUnit === qualifiedUnit.split(' ')[0] || typedUnit === qualifiedUnit;
+  const qualifiedUnit = formatQualifiedUnit(nutrient, fieldUnit);
+  const isFieldUnit = typedUnit === getBaseUnit(fieldUnit) || typedUnit === qualifiedUnit;
   return isFieldUnit
     ? acceptValue(text.slice(0, suffixIndex))
     : rejectValue(`This amount is in ${qualifiedUnit}, not ${typedUnit}`);

@@ -4,6 +4,7 @@ import { multiplyAmount } from '../amounts/amount';
 import { amountSchema, hasValidPrecision } from '../amounts/amount-schema';
 import { findConversion, type Dose } from '../amounts/dose';
 import { findNutrient, NUTRIENTS } from '../nutrients';
+import { getReminderDose } from '../reminders/reminder';
 import {
   servingsSchema,
   supplementNameSchema,
@@ -43,17 +44,10 @@ function isDoseConsistent(
   return conversion !== undefined && multiplyAmount(typedAmount, conversion.factor) === amount;
 }
 
-function isReminderDoseConsistent({
-  targetId,
-  amount,
-  typedAmount,
-  typedUnit,
-  form,
-}: BackupReminder): boolean {
-  if (amount === null || typedAmount === null || typedUnit === null) {
-    return amount === null && typedAmount === null && typedUnit === null;
-  }
-  return isDoseConsistent(targetId, { amount, typedAmount, typedUnit, form });
+function isReminderDoseConsistent(reminder: BackupReminder): boolean {
+  const dose = getReminderDose(reminder);
+  if (dose) return isDoseConsistent(reminder.targetId, dose);
+  return reminder.amount === null && reminder.typedAmount === null && reminder.typedUnit === null;
 }
 
 /** The lists are checked item by item, so that the first bad record stops the check. */

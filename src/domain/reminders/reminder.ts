@@ -1,9 +1,11 @@
 import type { Dose } from '../amounts/dose';
+import { addMilliseconds } from '../health/time-range';
 import type { IntakeEntry } from '../intake/entry';
 import type { LabelUnit, NutrientForm } from '../nutrients';
 import type { Supplement } from '../supplements/supplement';
 import type { DayKey } from '../time/days';
 import type { TimeOfDay } from '../time/time-of-day';
+import { MILLISECONDS_PER_MINUTE } from '../time/time-zone';
 
 export interface Reminder {
   id: string;
@@ -69,6 +71,6 @@ export function matchesTarget(
 }
 
 export function createSnooze(reminderId: string, snoozedAt: string): Snooze {
-  const fireAt = new Date(Date.parse(snoozedAt) + SNOOZE_MINUTES * 60_000).toISOString();
+  const fireAt = addMilliseconds(snoozedAt, SNOOZE_MINUTES * MILLISECONDS_PER_MINUTE);
   return { reminderId, fireAt };
 }

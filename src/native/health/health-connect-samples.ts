@@ -9,6 +9,7 @@ import {
 import { listOtherNutrientIds } from '@/domain/health/access';
 import type { ExternalSample, OwnSample, SampleReference } from '@/domain/health/sample';
 import { addMilliseconds, isInRange, type TimeRange } from '@/domain/health/time-range';
+import { MILLISECONDS_PER_DAY } from '@/domain/time/time-zone';
 import { HealthStoreError } from '@/services/ports/health-store';
 
 import { getFailureReason } from './health-connect-errors';
@@ -19,7 +20,7 @@ import {
 } from './health-connect-records';
 
 // After an unsynced edit, a record's startTime differs from its entry's takenAt.
-const LOOKUP_MARGIN_MS = 30 * 24 * 60 * 60 * 1000;
+const LOOKUP_MARGIN_MS = 30 * MILLISECONDS_PER_DAY;
 
 function toTimeRangeFilter({ startAt, endAt }: TimeRange) {
   return { operator: 'between', startTime: startAt, endTime: endAt } as const;

@@ -24,6 +24,7 @@ import {
 } from '@/domain/health/sample';
 import { isInRange, type TimeRange } from '@/domain/health/time-range';
 import { getNutrient } from '@/domain/nutrients';
+import { capitalizeText } from '@/domain/text';
 import type { HealthStore } from '@/services/ports/health-store';
 
 import { callHealthKit, isNoDataError } from './healthkit-errors';
@@ -39,8 +40,7 @@ const SYNC_VERSION_KEY = 'HKMetadataKeySyncVersion';
 const HEALTH_APP_URL = 'x-apple-health://';
 
 function getDietaryType(nutrientId: string): DietaryType {
-  const typeId = getHealthTypeId(nutrientId);
-  const suffix = typeId.charAt(0).toUpperCase() + typeId.slice(1);
+  const suffix = capitalizeText(getHealthTypeId(nutrientId));
   return `HKQuantityTypeIdentifierDietary${suffix}` as DietaryType;
 }
 
